@@ -1,0 +1,42 @@
+import type { Notice, Report, ReportRow, Stake, StakeTable } from '@/types/report';
+import { joinFigure } from '@/utils/text';
+import { joinHeadline } from './buildReport';
+
+/** Says which ton is meant, because a plant can sell by either. */
+export function spellOutMassUnits(text: string): string {
+  return text.replace(/(\d) (tons?)\b/g, '$1 US $2').replace(/(\d) t\b/g, '$1 metric tonnes');
+}
+
+export function formatRowText({ label, figure, alternate }: ReportRow): string {
+  const alternateText = alternate ? ` (${joinFigure(alternate)})` : '';
+  return `${label}: ${spellOutMassUnits(joinFigure(figure))}${alternateText}`;
+}
+
+export function formatNoticeText({ title, message }: Notice): string {
+  return title ? `${title}. ${message}` : message;
+}
+
+export function listStakes(table: StakeTable | undefined): Stake[] {
+  return table ? Array.from({ length: table.rowCount }, (_, index) => table.getRow(index)) : [];
+}
+
+function formatStakeText({ distance, elevation }: Stake): string {
+  return `Stake at ${joinFigure(distance)}: ${joinFigure(elevation)}`;
+}
+
+/** Returns the plain text of Copy and of Share as text. */
+export function formatReportText(report: Report, note = ''): string {
+  const { title, headline, inputRows, resultRows, notices, stakeTable, footnote } = report;
+  const detailText = headline.detail ? ` (${headline.detail})` : '';
+  const blocks = [
+    [`${title}: ${spellOutMassUnits(joinHeadline(headline) + detailText)}`, note],
+    inputRows.map(formatRowText),
+    resultRows.map(formatRowText),
+    listStakes(stakeTable).map(formatStakeText),
+    [...notices.map(formatNoticeText), footnote ?? ''],
+  ];
+  return blocks
+    .map((lines) => lines.filter((line) => line !== '').join('\n'))
+    .filter((block) => block !== '')
+    .join('\n\n');
+}
