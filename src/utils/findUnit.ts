@@ -1,8 +1,13 @@
 import type { Dimension, Unit } from '@/types/units';
 import { UNITS } from './units';
 
+/** Ignores case, spaces, carets and the dot of an abbreviation, but not a decimal mark. */
 function normalizeUnitName(name: string): string {
-  return name.toLowerCase().replace(/[ .^]/g, '').replace('²', '2').replace('³', '3');
+  return name
+    .toLowerCase()
+    .replace(/[ ^]|\.(?!\d)/g, '')
+    .replace('²', '2')
+    .replace('³', '3');
 }
 
 /**

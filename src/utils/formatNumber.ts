@@ -3,6 +3,8 @@ import type { DeviceLocale } from '@/types/locale';
 /** Digits beyond these are floating-point noise. */
 const RELIABLE_DIGIT_COUNT = 13;
 const MAXIMUM_DECIMALS = 20;
+/** In units of the last displayed digit. A difference of large values carries their noise. */
+const TIE_TOLERANCE = 1e-6;
 
 export type Separators = Pick<DeviceLocale, 'decimalMark' | 'groupSeparator'>;
 
@@ -25,7 +27,8 @@ export function removeNoise(value: number): number {
 /** Rounds half away from zero after removing floating-point noise. */
 export function roundToDecimals(value: number, decimals: number): number {
   const scale = 10 ** decimals;
-  return (Math.sign(value) * Math.round(removeNoise(Math.abs(value) * scale))) / scale;
+  const scaledMagnitude = removeNoise(Math.abs(value) * scale);
+  return (Math.sign(value) * Math.round(scaledMagnitude + TIE_TOLERANCE)) / scale;
 }
 
 /** Returns the decimals that show `digitCount` significant digits of `value`. */

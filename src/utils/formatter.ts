@@ -107,13 +107,20 @@ export function createFormatter(
   }
 
   function formatInput(siValue: number, quantity: Quantity): Figure {
-    if (quantity === 'elevation') return formatResult(siValue, quantity);
     const unit = getUnit(quantity, unitSystem);
     const value = siValue / unit.siFactor;
     if (quantity === 'station') {
       return { ...createFigure(formatStation(value), value, UNITS.count), valueUnit: unit.symbol };
     }
-    return createFigure(formatTrimmed(value, countInputDecimals(value, unit), locale), value, unit);
+    const decimalCount = countInputDecimals(value, unit);
+    const surveyDecimals = SURVEY_DECIMALS[unitSystem];
+    const isPaddedElevation =
+      quantity === 'elevation' &&
+      roundToDecimals(value, decimalCount) === roundToDecimals(value, surveyDecimals);
+    const numberText = isPaddedElevation
+      ? formatFixed(value, surveyDecimals, locale)
+      : formatTrimmed(value, decimalCount, locale);
+    return createFigure(numberText, value, unit);
   }
 
   function formatFieldText(siValue: number, quantity: Quantity): string {
@@ -123,7 +130,7 @@ export function createFormatter(
   }
 
   function formatUnroundedCount(count: number): Figure {
-    const distanceToInteger = count - Math.round(count);
+    const distanceToInteger = Number((count - Math.round(count)).toPrecision(1));
     const decimalCount = isClose(count, Math.round(count))
       ? 0
       : Math.max(decimals, 2, countDecimalsForDigits(distanceToInteger, 1));

@@ -15,6 +15,13 @@ const FEET_AND_INCHES =
   /^([\d., ]+?) ?(?:'|ft(?![23]$)\.?|feet|foot)[ -]*(\d[\d.,/ -]*?|[.,]\d+) ?(?:"|in\.?|inch|inches)?$/;
 const STATION = /^(?:sta\.? ?|ch\.? ?)?(\d+) ?\+ ?(\d*)([.,]\d*)?$/;
 const RATIO_PREFIX = /^1 ?(?::|in|to) ?/;
+/** A lone mark, or the start of a fraction, of a digit group or of the inches after feet. */
+const INCOMPLETE_FORMS = [
+  /^[.,]?$/,
+  /^\d+[ -]?\d*\/?\d?$/,
+  /^\d{1,3}([., ])(?:\d{3}\1)+\d{0,2}$/,
+  /^\d+ ?'[ -]*[.,]?$/,
+];
 
 const DIMENSION_NAMES: Record<Dimension, string> = {
   length: 'a length',
@@ -46,6 +53,11 @@ function accept(typedMagnitude: number, unit: Unit): ParseResult {
 
 function reject(message: string, isIncomplete = false): ParseResult {
   return { status: 'invalid', message, isIncomplete };
+}
+
+function rejectMalformedNumber(text: string): ParseResult {
+  const isIncomplete = INCOMPLETE_FORMS.some((form) => form.test(text));
+  return reject(NOT_A_NUMBER_MESSAGE, isIncomplete);
 }
 
 function rejectOtherDimension(unitName: string, typedUnit: Unit, fieldUnit: Unit): ParseResult {
@@ -80,7 +92,7 @@ function parseFeetAndInches(match: RegExpExecArray, fieldUnit: Unit): ParseResul
 function parseAmountAndUnit(text: string, fieldUnit: Unit): ParseResult {
   const [, amountText = '', unitName] = AMOUNT_AND_UNIT.exec(text) ?? [];
   const unit = unitName === undefined ? fieldUnit : findUnit(unitName, fieldUnit.dimension);
-  if (!unit) return reject(NOT_A_NUMBER_MESSAGE);
+  if (!unit) return rejectMalformedNumber(text);
   if (unit.dimension !== fieldUnit.dimension) {
     return rejectOtherDimension(unitName ?? '', unit, fieldUnit);
   }
@@ -90,9 +102,7 @@ function parseAmountAndUnit(text: string, fieldUnit: Unit): ParseResult {
   const amount = parseDecimal(amountText) ?? fraction;
   if (amount !== undefined) return accept(amount, unit);
   if (/^\d+\/\d+$/.test(amountText)) return reject('Write that as a decimal, or like 1 1/2', true);
-  // A lone mark, or the start of a fraction or of a digit group.
-  const isIncomplete = /^(?:[.,]?|\d+[ -]?\d*\/?\d?)$/.test(text);
-  return reject(NOT_A_NUMBER_MESSAGE, isIncomplete);
+  return rejectMalformedNumber(text);
 }
 
 function parseUnsigned(text: string, quantity: Quantity, unitSystem: UnitSystem): ParseResult {
