@@ -1,5 +1,9 @@
 import { CALCULATORS } from '@/services/calculators';
-import { AREA_FIELD_KEYS, getAreaKey } from '@/services/calculators/shared/areas';
+import {
+  AREA_FIELD_KEYS,
+  getAreaKey,
+  MAXIMUM_AREA_COUNT,
+} from '@/services/calculators/shared/areas';
 import { STATIONS_GROUP } from '@/services/calculators/shared/fields';
 import type { DraftStart } from '@/services/calculators/types';
 import type { Draft, FieldDraft, FormLayout } from '@/types/draft';
@@ -43,7 +47,8 @@ export function addTaper(draft: Draft): Draft {
 }
 
 export function addArea(draft: Draft): Draft {
-  return updateLayout(draft, { areaCount: Math.max(draft.layout.areaCount, 1) + 1 });
+  const areaCount = Math.min(Math.max(draft.layout.areaCount, 1) + 1, MAXIMUM_AREA_COUNT);
+  return updateLayout(draft, { areaCount });
 }
 
 /** Removes an area and renumbers those after it. The only area keeps its length and width. */

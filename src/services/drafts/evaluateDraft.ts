@@ -43,7 +43,7 @@ function evaluate(draft: Draft): Evaluation {
   const fields = listFields(sections.filter((section) => !isUnusedArea(section, draft)));
   const inputs: Inputs = { ...layout.choices };
   const errors = new Map<string, FieldError>();
-  const missingFields: Field[] = [];
+  const missingKeys = new Set<string>();
 
   for (const field of fields) {
     const { key, whenBlank = 'block' } = field;
@@ -52,7 +52,7 @@ function evaluate(draft: Draft): Evaluation {
     if (error) errors.set(key, error);
     else if (value !== undefined) inputs[key] = value;
     else if (whenBlank === 'zero') inputs[key] = 0;
-    else if (whenBlank === 'block') missingFields.push(field);
+    else if (whenBlank === 'block') missingKeys.add(key);
   }
 
   if (stationedField) {
@@ -66,9 +66,12 @@ function evaluate(draft: Draft): Evaluation {
   }
 
   for (const error of calculator.form.findErrors(inputs)) {
-    if (!errors.has(error.fieldKey)) errors.set(error.fieldKey, error);
+    // A rule that names a blank field makes it required, as a width of 0 does for the end width.
+    if (isFieldBlank(draft.fields[error.fieldKey])) missingKeys.add(error.fieldKey);
+    else if (!errors.has(error.fieldKey)) errors.set(error.fieldKey, error);
   }
-  if (errors.size > 0 || missingFields.length > 0) return { fields, errors, missingFields };
+  const missingFields = fields.filter(({ key }) => missingKeys.has(key));
+  if (errors.size > 0 || missingKeys.size > 0) return { fields, errors, missingFields };
 
   const storedInputs = getStoredInputs(inputs);
   const calculation = { module, inputs: storedInputs, outputs: calculator.calculate(storedInputs) };

@@ -96,7 +96,7 @@ export function findAreaErrors(inputs: Inputs): FieldError[] {
       getAreaValue(inputs, 'width', areaNumber) === 0 &&
       !getAreaValue(inputs, 'endWidth', areaNumber),
   ).map((areaNumber) => ({
-    fieldKey: getAreaKey('width', areaNumber),
+    fieldKey: getAreaKey('endWidth', areaNumber),
     message: 'Width or end width must be greater than 0',
     isIncomplete: true,
   }));
