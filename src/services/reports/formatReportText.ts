@@ -9,7 +9,14 @@ export function spellOutMassUnits(text: string): string {
 
 export function formatRowText({ label, figure, alternate }: ReportRow): string {
   const alternateText = alternate ? ` (${joinFigure(alternate)})` : '';
-  return `${label}: ${spellOutMassUnits(joinFigure(figure))}${alternateText}`;
+  // A figure without a unit can be a name that the user typed.
+  const figureText = figure.unit === '' ? figure.text : spellOutMassUnits(joinFigure(figure));
+  return `${label}: ${figureText}${alternateText}`;
+}
+
+/** Keeps the caption, which states the condition under which the figure holds. */
+function formatResultRowText(row: ReportRow): string {
+  return row.caption ? `${formatRowText(row)}, ${row.caption}` : formatRowText(row);
 }
 
 export function formatNoticeText({ title, message }: Notice): string {
@@ -31,7 +38,7 @@ export function formatReportText(report: Report, note = ''): string {
   const blocks = [
     [`${title}: ${spellOutMassUnits(joinHeadline(headline) + detailText)}`, note],
     inputRows.map(formatRowText),
-    resultRows.map(formatRowText),
+    resultRows.map(formatResultRowText),
     listStakes(stakeTable).map(formatStakeText),
     [...notices.map(formatNoticeText), footnote ?? ''],
   ];
