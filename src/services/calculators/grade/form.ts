@@ -31,6 +31,11 @@ export const KNOWN_FIELDS: Field[] = [
   { key: 'run', label: 'Run', quantity: 'length', sign: 'nonNegative' },
 ];
 
+/** Every stored value of the `knownPair` choice. */
+export const KNOWN_PAIRS = KNOWN_FIELDS.flatMap((first, index) =>
+  KNOWN_FIELDS.slice(index + 1).map((second) => `${first.key},${second.key}`),
+);
+
 export const STAKES_GROUP: FieldGroup = {
   id: 'stakes',
   title: 'Stakes',
