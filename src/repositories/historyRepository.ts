@@ -3,6 +3,7 @@ import { entryTable } from '@/db/schema';
 import type { Database } from '@/types/database';
 import type { EntryRow, HistoryQuery, HistoryStore, NewEntryRow } from '@/types/storage';
 import { normalizeNote } from '@/utils/notes';
+import { runInTransaction } from './runInTransaction';
 
 const { placeholder } = sql;
 const { normalizedNote, ...rowColumns } = getTableColumns(entryTable);
@@ -11,9 +12,15 @@ const HAS_ID = eq(entryTable.id, placeholder('id'));
 const HAS_MODULE = eq(entryTable.module, placeholder('module'));
 // The first term lets SQLite use the partial search index.
 const MATCHES_NOTE = sql`${normalizedNote} <> '' AND ${normalizedNote} LIKE ${placeholder('pattern')} ESCAPE '\\'`;
+// The unary + stops SQLite from choosing the module index, which would read every row's JSON.
+const MATCHES_MODULE_AND_NOTE = sql`${MATCHES_NOTE} AND +${HAS_MODULE}`;
+
+/** Longer than any normalized note, and within SQLite's limit on a LIKE pattern. */
+const MAXIMUM_SEARCH_LENGTH = 1000;
 
 function createLikePattern(searchText: string): string {
-  return `%${normalizeNote(searchText).replace(/[\\%_]/g, '\\$&')}%`;
+  const normalizedText = normalizeNote(searchText).slice(0, MAXIMUM_SEARCH_LENGTH);
+  return `%${normalizedText.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
 /** Statements are prepared once, because Drizzle's Expo driver never finalizes one. */
@@ -31,7 +38,7 @@ export function createHistoryRepository(database: Database): HistoryStore {
   const listAll = prepareList();
   const listByModule = prepareList(HAS_MODULE);
   const listByNote = prepareList(MATCHES_NOTE);
-  const listByModuleAndNote = prepareList(and(HAS_MODULE, MATCHES_NOTE));
+  const listByModuleAndNote = prepareList(MATCHES_MODULE_AND_NOTE);
   const selectById = database.select(rowColumns).from(entryTable).where(HAS_ID).prepare();
   const selectCount = database.select({ rowCount: count() }).from(entryTable).prepare();
   const deleteById = database.delete(entryTable).where(HAS_ID).prepare();
@@ -95,7 +102,7 @@ export function createHistoryRepository(database: Database): HistoryStore {
     trimEntries,
     findEntry: (id) => selectById.get({ id }),
     insertEntry: (row, historyLimit) =>
-      database.transaction(() => {
+      runInTransaction(database, () => {
         insertRow(row);
         trimEntries(historyLimit);
       }),
@@ -103,12 +110,12 @@ export function createHistoryRepository(database: Database): HistoryStore {
       updateNote.run({ id, note, normalizedNote: normalizeNote(note), updatedAt });
     },
     deleteEntries: (ids) =>
-      database.transaction(() => {
+      runInTransaction(database, () => {
         const rows = ids.flatMap((id) => selectById.all({ id }));
         ids.forEach((id) => deleteById.run({ id }));
         return rows;
       }),
-    restoreEntries: (rows) => database.transaction(() => rows.forEach(insertRow)),
+    restoreEntries: (rows) => runInTransaction(database, () => rows.forEach(insertRow)),
     clearEntries: () => {
       deleteAll.run();
     },

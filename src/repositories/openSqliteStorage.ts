@@ -4,6 +4,7 @@ import type { Database } from '@/types/database';
 import type { AppStorage, PresetRepository } from '@/types/storage';
 import { createHistoryRepository } from './historyRepository';
 import { createPresetRepository } from './presetRepository';
+import { runInTransaction } from './runInTransaction';
 import { createSettingsRepository } from './settingsRepository';
 
 /** Writes only the built-in presets that are absent, so the user's edits to them survive. */
@@ -18,11 +19,11 @@ function seedPresets(presets: PresetRepository): void {
 export async function openSqliteStorage(database: Database): Promise<AppStorage> {
   await migrateDatabase(database);
   const presets = createPresetRepository(database);
-  database.transaction(() => seedPresets(presets));
+  runInTransaction(database, () => seedPresets(presets));
   return {
     presets,
     history: createHistoryRepository(database),
     settings: createSettingsRepository(database),
-    runInTransaction: (writes) => database.transaction(writes),
+    runInTransaction: (writes) => runInTransaction(database, writes),
   };
 }

@@ -94,6 +94,10 @@ describe.each([
       expect(listIds(store, { searchText: ' ' })).toHaveLength(NOTES.length);
     });
 
+    test('a 100,000-character paste matches nothing', () => {
+      expect(listIds(store, { searchText: 'a'.repeat(100_000) })).toEqual([]);
+    });
+
     test('combines with the module filter', () => {
       store.insertEntry(createRow('a', { module: 'grade', note: 'lane 2' }), HISTORY_LIMIT);
       expect(listIds(store, { module: 'grade', searchText: 'lane' })).toEqual(['a']);
