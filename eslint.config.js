@@ -5,7 +5,7 @@ const globals = require('globals');
 
 const TEST_FILES = ['test/**', '**/__tests__/**'];
 const TOOLING = ['**/dev/**', '**/test/**'];
-const FRAMEWORKS = ['react', 'react-native*', 'expo*', '@expo/*', 'zustand'];
+const FRAMEWORKS = ['react', 'react-native*', 'expo', 'expo-*', '@expo/*', 'zustand'];
 
 /** Forbids `files` to import the named directories of src/, and any of `packagePatterns`. */
 function forbidImports(files, directories, packagePatterns = []) {

@@ -30,8 +30,12 @@ export const TYPOGRAPHY = {
   button: { fontFamily: FONTS.semiBold, fontSize: 16 },
   strong: { fontFamily: FONTS.semiBold, fontSize: 15 },
   body: { fontFamily: FONTS.medium, fontSize: 15 },
+  paragraph: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 22 },
   chip: { fontFamily: FONTS.semiBold, fontSize: 14 },
   label: { fontFamily: FONTS.medium, fontSize: 13 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Text in pinned bars and buttons scales less than content, which must keep room to scroll. */
+export const PINNED_FONT_SCALE_LIMIT = 1.35;

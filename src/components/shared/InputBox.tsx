@@ -1,0 +1,120 @@
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/theme/metrics';
+import { createThemedStyles, usePalette } from '@/theme/usePalette';
+import { AppText } from './AppText';
+
+export interface InputBoxHandle {
+  focus(): void;
+}
+
+export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  prefix?: string;
+  suffix?: string;
+  /** A line under the text, such as the station that it reads as. */
+  caption?: string;
+  /** 'needed' is the neutral mark of a blank required field. */
+  mark?: 'needed' | 'error';
+  onFocusChange?: (isFocused: boolean) => void;
+  ref?: Ref<InputBoxHandle>;
+}
+
+/** A labelled text input. The whole box is its touch target. */
+export function InputBox(props: InputBoxProps): ReactElement {
+  const { label, prefix, suffix, caption, mark, onFocusChange, ref, style, ...inputProps } = props;
+  const styles = useStyles();
+  const { colors, scheme } = usePalette();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setFocused] = useState(false);
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+
+  function changeFocus(isNowFocused: boolean): void {
+    setFocused(isNowFocused);
+    onFocusChange?.(isNowFocused);
+  }
+
+  const isError = mark === 'error';
+  const focusColor = isFocused ? 'accent' : 'secondaryText';
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={[
+        styles.box,
+        mark === 'needed' && !isFocused && styles.needed,
+        isFocused && styles.focused,
+        isError && styles.error,
+      ]}
+    >
+      <AppText aria-hidden variant="label" color={isError ? 'error' : focusColor}>
+        {label}
+      </AppText>
+      <View style={styles.row}>
+        {prefix !== undefined && (
+          <AppText aria-hidden variant="input" color="secondaryText">
+            {prefix}
+          </AppText>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.accent}
+          keyboardAppearance={scheme}
+          {...inputProps}
+          ref={inputRef}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
+          style={[styles.input, style]}
+        />
+        {!!suffix && (
+          <AppText aria-hidden variant="label" color="secondaryText" style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
+      </View>
+      {caption !== undefined && (
+        <AppText variant="chip" color="accent">
+          {caption}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingTop: 7,
+    paddingBottom: 5,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.inputFill,
+  },
+  needed: { borderStyle: 'dashed' },
+  focused: {
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
+  error: {
+    borderColor: colors.error,
+    backgroundColor: colors.errorTint,
+    boxShadow: `inset 0 0 0 1px ${colors.error}`,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  input: {
+    ...TYPOGRAPHY.button,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 31,
+    padding: 0,
+    color: colors.text,
+  },
+  suffix: { fontSize: 14, paddingTop: SPACING.xs },
+}));

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '@/theme/layout';
+import { PINNED_FONT_SCALE_LIMIT, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/usePalette';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props {
+  message: string;
+  isError: boolean;
+  action?: ToastAction;
+}
+
+export function ToastCard({ message, isError, action }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={layout.column}>
+      <View style={[layout.row, styles.toast]}>
+        {isError && <Icon name="alert-circle-outline" color="toastError" />}
+        <AppText
+          color="onFooter"
+          maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            role="button"
+            aria-label={action.label}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <AppText
+              variant="button"
+              color="highlight"
+              maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    minHeight: 54,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.toastBorder,
+    backgroundColor: colors.toast,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    marginRight: -SPACING.lg,
+  },
+}));
