@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Chip } from '@/components/shared/Chip';
+import { ChipRow } from '@/components/shared/ChipRow';
+import { GRADE_LABEL_NAMES } from '@/services/calculators/grade/form';
+import { setChoices } from '@/services/drafts/fieldDrafts';
+import { layout, SCREEN_PADDING } from '@/theme/layout';
+import { useDraft, useSession } from '../../hooks/useSession';
+
+/** Attaches a label to the result. Tapping the selected label removes it. */
+export function GradeLabelPicker(): ReactElement {
+  const { updateDraft } = useSession();
+  const selectedLabel = useDraft((draft) => draft.layout.choices.gradeLabel);
+
+  function toggleLabel(value: string): void {
+    const gradeLabel = value === selectedLabel ? undefined : value;
+    updateDraft((draft) => setChoices(draft, { gradeLabel }));
+  }
+
+  return (
+    <ChipRow parentPadding={SCREEN_PADDING}>
+      {Object.entries(GRADE_LABEL_NAMES).map(([value, label]) => (
+        <Chip
+          key={value}
+          role="checkbox"
+          label={label}
+          isChecked={value === selectedLabel}
+          onPress={() => toggleLabel(value)}
+          style={layout.grow}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { ChipRow } from '@/components/shared/ChipRow';
+import { CARD_PADDING } from '@/components/shared/SurfaceCard';
+import { getSoilSelection } from '@/services/calculators/trench/form';
+import { applySelection } from '@/services/drafts/editDraft';
+import { useDraft, useSession } from '../../hooks/useSession';
+import { PresetChips } from './PresetChips';
+
+export function SoilPicker(): ReactElement {
+  const { updateDraft } = useSession();
+  const { soilId, soilName } = useDraft((draft) => draft.layout.choices);
+  return (
+    <ChipRow parentPadding={CARD_PADDING}>
+      <PresetChips
+        module="trench"
+        tone="neutral"
+        selectedId={soilId}
+        selectedName={soilName}
+        onSelect={(preset) =>
+          updateDraft((draft) => applySelection(draft, getSoilSelection(preset)))
+        }
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,35 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
+import { SAVE_FAILED_MESSAGE, showErrorToast } from '@/components/shared/toasts';
+import { useAppStores, useSettings } from '@/hooks/useAppStores';
+import { useOnLeave } from '@/hooks/useOnLeave';
+import type { ModuleId } from '@/types/calculation';
+
+export function useAutoSave(module: ModuleId): void {
+  const { entryStore } = useAppStores();
+  useOnLeave(
+    useCallback(() => {
+      const { status } = entryStore.getState().saveDraft(module, 'automatic');
+      if (status === 'failed') showErrorToast(SAVE_FAILED_MESSAGE);
+    }, [entryStore, module]),
+  );
+}
+
+export function useKeepScreenOn(): void {
+  const { services } = useAppStores();
+  const isEnabled = useSettings((state) => state.settings.keepScreenOn);
+  useFocusEffect(
+    useCallback(() => (isEnabled ? services.keepScreenOn() : undefined), [isEnabled, services]),
+  );
+}
+
+/** Android back hides the keypad without blurring the field, which would keep the keypad row. */
+export function useBlurOnKeypadHide(): void {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+      return () => subscription.remove();
+    }, []),
+  );
+}
