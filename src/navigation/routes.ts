@@ -1,0 +1,11 @@
+import type { ModuleId } from '@/types/calculation';
+
+export type RouteParams = {
+  Home: undefined;
+  Calculator: { module: ModuleId };
+  History: undefined;
+  HistoryDetail: { entryId: string; isNoteFocused?: boolean };
+  Settings: undefined;
+  /** Without `module`, the page offers every calculator and the facts about the app. */
+  Formulas: { module?: ModuleId };
+};
