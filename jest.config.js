@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'sonner-native',
+  'csv-stringify',
 ];
 
 function createProject(platform) {
