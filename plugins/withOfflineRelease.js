@@ -1,4 +1,6 @@
-const withAndroidSourceFile = require('./withAndroidSourceFile');
+const fs = require('node:fs/promises');
+const path = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
 
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
   xmlns:tools="http://schemas.android.com/tools">
@@ -11,8 +13,13 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
  * applies to every build type, so it would disconnect debug builds from Metro.
  */
 module.exports = function withOfflineRelease(config) {
-  return withAndroidSourceFile(config, {
-    relativePath: 'release/AndroidManifest.xml',
-    contents: RELEASE_MANIFEST,
-  });
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/release');
+      await fs.mkdir(directory, { recursive: true });
+      await fs.writeFile(path.join(directory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);
 };
