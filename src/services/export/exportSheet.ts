@@ -33,20 +33,19 @@ export function getPageLayout(regionCode: string): PageLayout {
   return LETTER_REGIONS.includes(regionCode) ? LETTER_PAGE : A4_PAGE;
 }
 
+function renderRow({ label, caption, figure, alternate }: ReportRow): Html {
+  return html`<div class="row">
+    <span>${label} <small>${caption}</small></span>
+    <span
+      ><small>${alternate && `${joinFigure(alternate)} ·`}</small>
+      <b>${joinFigure(figure)}</b></span
+    >
+  </div>`;
+}
+
 function renderTable(heading: string, rows: ReportRow[]): Html {
-  const tableRows = rows.map(
-    ({ label, caption, figure, alternate }) =>
-      html`<tr>
-        <td>${label} <small>${caption}</small></td>
-        <td>
-          <small>${alternate && `${joinFigure(alternate)} ·`}</small> <b>${joinFigure(figure)}</b>
-        </td>
-      </tr>`,
-  );
   return html`<h3>${heading}</h3>
-    <table>
-      ${tableRows}
-    </table>`;
+    ${rows.map(renderRow)}`;
 }
 
 function renderStakes(table: StakeTable): Html {
@@ -81,18 +80,16 @@ function renderEntry(entry: CalcEntry, entryNumber: number, formatter: Formatter
     </div>
     <p class="note">${entry.note}</p>
     <div class="columns">
-      <div>${renderTable('Inputs', report.inputRows)}</div>
-      <div>${renderTable('Results', report.resultRows)}</div>
-    </div>
-    ${report.stakeTable && renderStakes(report.stakeTable)}
-    <div class="columns">
-      <div>${drawings.map(renderDrawing)}</div>
-      <div>
-        <h3>Formulas</h3>
-        ${listUsedFormulas(entry).map(renderFormula)}
+      <div class="inputs">${renderTable('Inputs', report.inputRows)}</div>
+      <div class="results">${renderTable('Results', report.resultRows)}</div>
+      <div class="drawings">
+        ${drawings.map(renderDrawing)}
         ${notices.map((notice) => html`<p class="notice quiet">${notice}</p>`)}
       </div>
     </div>
+    ${report.stakeTable && renderStakes(report.stakeTable)}
+    <h3>Formulas</h3>
+    ${listUsedFormulas(entry).map(renderFormula)}
   </section>`;
 }
 

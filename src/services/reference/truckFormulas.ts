@@ -26,7 +26,7 @@ export const TRUCK_FORMULAS: FormulaEntry[] = [
   },
   {
     title: 'Daily volume',
-    equations: ['daily volume = the lesser of production and trucks × truck rate, × shift'],
+    equations: ['daily volume = shift × the lesser of production and (trucks × truck rate)'],
     terms:
       'Trucks is the number available, or else the number needed. With too few the haul is truck-limited, and with spare ones it is loader-limited.',
     example: 'At 24 yd³/h each for 8 h, 7 trucks haul 1,344 yd³. 9 haul all 1,600 yd³.',
