@@ -6,9 +6,8 @@ const PHONE_HEIGHT = 844;
 const PAGE_STYLES = `
   html, body { height: 100%; margin: 0; overflow: hidden; }
   #root { display: flex; height: 100%; }
-  input, textarea { outline: none; }
   textarea { field-sizing: content; resize: none; }
-  * { scrollbar-width: none; }
+  * { outline: none; scrollbar-width: none; }
 `;
 
 const FRAME_STYLES = `
@@ -34,7 +33,9 @@ export function showPhoneFrame(): void {
 }
 
 export function emulatePhone(fontScale: number): void {
-  Dimensions.get('window').fontScale = fontScale;
+  const applyFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
+  applyFontScale();
+  Dimensions.addEventListener('change', applyFontScale);
   addStyles(PAGE_STYLES);
   // On a phone, pressing a button does not take the focus from a text field.
   document.addEventListener('mousedown', (event) => {

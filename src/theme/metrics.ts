@@ -37,5 +37,5 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Text in pinned bars and buttons scales less than content, which must keep room to scroll. */
+/** Text in pinned bars scales less than the content, which must keep room to scroll. */
 export const PINNED_FONT_SCALE_LIMIT = 1.35;

@@ -28,7 +28,7 @@ export function removeNoise(value: number): number {
 export function roundToDecimals(value: number, decimals: number): number {
   const scale = 10 ** decimals;
   const scaledMagnitude = removeNoise(Math.abs(value) * scale);
-  return (Math.sign(value) * Math.round(scaledMagnitude + TIE_TOLERANCE)) / scale;
+  return Math.sign(value) * removeNoise(Math.round(scaledMagnitude + TIE_TOLERANCE) / scale);
 }
 
 /** Returns the decimals that show `digitCount` significant digits of `value`. */

@@ -5,14 +5,14 @@ import { useArtworkColors } from './useArtworkColors';
 
 /** As (x, y, radius). */
 const STARS = [
-  [22, 160, 1],
-  [84, 150, 1.3],
-  [146, 164, 0.9],
-  [196, 152, 1.2],
-  [236, 62, 1],
-  [262, 126, 0.9],
-  [338, 118, 1.3],
-  [372, 142, 0.9],
+  [34, 170, 0.9],
+  [150, 174, 1],
+  [204, 166, 1.2],
+  [216, 84, 0.9],
+  [244, 100, 1.2],
+  [338, 128, 1.3],
+  [368, 150, 0.9],
+  [378, 122, 1],
 ];
 
 /** A sunrise in the light theme, and a moonlit night shift in the dark one. */
@@ -22,9 +22,9 @@ export function LandscapeArtwork(): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 290" preserveAspectRatio="xMidYMax slice">
       <Rect width="390" height="290" fill={colors.sky} />
-      <Circle cx="296" cy="176" r="134" fill={colors.outerHalo} />
-      <Circle cx="296" cy="176" r="98" fill={colors.middleHalo} />
-      <Circle cx="296" cy="176" r="66" fill={colors.innerHalo} />
+      <Circle cx="296" cy="176" r="110" fill={colors.outerHalo} />
+      <Circle cx="296" cy="176" r="83" fill={colors.middleHalo} />
+      <Circle cx="296" cy="176" r="57" fill={colors.innerHalo} />
       <Circle cx="296" cy="176" r="34" fill={colors.sun} />
       {isNight && (
         <G fill={colors.sun} opacity={0.7}>

@@ -5,8 +5,8 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import { PINNED_FONT_SCALE_LIMIT, TYPOGRAPHY } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 import type { Figure } from '@/types/report';
-import { fitFontSize } from '@/utils/fitFontSize';
 import { getUnitSeparator } from '@/utils/text';
+import { estimateTextWidth } from '@/utils/textWidth';
 
 const MINIMUM_FONT_SIZE = 16;
 const UNIT_SIZE_RATIO = 0.55;
@@ -15,16 +15,25 @@ interface Props {
   figure: Figure;
   /** The figure shrinks to fit this width, and wraps only when it is at its smallest. */
   availableWidth: number;
+  maximumSize?: number;
   color: ColorName;
   unitColor: ColorName;
 }
 
-export function MainFigure({ figure, availableWidth, color, unitColor }: Props): ReactElement {
+export function MainFigure(props: Props): ReactElement {
+  const {
+    figure,
+    availableWidth,
+    maximumSize = TYPOGRAPHY.mainResult.fontSize,
+    color,
+    unitColor,
+  } = props;
   const fontScale = Math.min(useScreenSize().fontScale, PINNED_FONT_SCALE_LIMIT);
   const unitText = getUnitSeparator(figure.unit) + figure.unit;
-  const characterCount = figure.text.length + unitText.length * UNIT_SIZE_RATIO;
-  const maximumSize = TYPOGRAPHY.mainResult.fontSize;
-  const fittedSize = fitFontSize(characterCount, availableWidth / fontScale, maximumSize);
+  const widthPerFontSize =
+    estimateTextWidth(figure.text, fontScale) +
+    estimateTextWidth(unitText, fontScale * UNIT_SIZE_RATIO);
+  const fittedSize = Math.min(availableWidth / widthPerFontSize, maximumSize);
   const fontSize = Math.max(fittedSize, MINIMUM_FONT_SIZE);
   return (
     <AppText

@@ -47,7 +47,7 @@ export function ShareDialog(props: Props): ReactElement {
         <>
           <InputBox
             label="Title"
-            placeholder="Optional, for the sheet and file name"
+            placeholder="Optional"
             value={title}
             onChangeText={onChangeTitle}
             returnKeyType="done"
@@ -73,7 +73,7 @@ export function ShareDialog(props: Props): ReactElement {
             onPress={() => startShare('csv')}
           />
           <AppText variant="label" color="secondaryText" style={layout.centeredText}>
-            {`Everything is shared in ${formatter.unitSystem} units.`}
+            {`Shared in ${formatter.unitSystem} units. The title heads the PDF and names the file.`}
           </AppText>
         </>
       ) : (

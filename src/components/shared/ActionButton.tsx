@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { PINNED_FONT_SCALE_LIMIT, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { type ToneName, TONES } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -32,12 +32,7 @@ export function ActionButton(props: Props): ReactElement {
     >
       {icon && <Icon name={icon} color={content} size={isIconOnly ? 24 : 20} />}
       {!isIconOnly && (
-        <AppText
-          variant="button"
-          color={content}
-          maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-          style={styles.label}
-        >
+        <AppText variant="button" color={content} style={styles.label}>
           {label}
         </AppText>
       )}

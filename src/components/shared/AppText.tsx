@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type TextVariant, TYPOGRAPHY } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
+import { useFontScaleLimit } from './PinnedTextScale';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -16,7 +17,14 @@ export function AppText({
   ...props
 }: Props): ReactElement {
   const { colors } = usePalette();
-  return <Text {...props} style={[styles[variant], { color: colors[color] }, style]} />;
+  const inheritedLimit = useFontScaleLimit();
+  return (
+    <Text
+      {...props}
+      maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? inheritedLimit}
+      style={[styles[variant], { color: colors[color] }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create(TYPOGRAPHY);

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { PINNED_FONT_SCALE_LIMIT, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { type ToneName, TONES } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { RevealChipContext } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -25,21 +26,18 @@ export function Chip(props: Props): ReactElement {
   const { label, onPress, accessibleName = label, role = 'button', isChecked, icon, style } = props;
   const { fill, content } = TONES[isChecked ? 'accent' : (props.tone ?? 'card')];
   const backgroundColor = usePalette().colors[fill];
+  const revealChip = useContext(RevealChipContext);
   return (
     <Touchable
       role={role}
       aria-label={accessibleName}
       aria-checked={isChecked}
+      onLayout={revealChip && ((event) => isChecked && revealChip(event))}
       onPress={() => onPress?.()}
-      style={[styles.chip, { backgroundColor }, style]}
+      style={[styles.chip, icon && styles.withIcon, { backgroundColor }, style]}
     >
       {icon && <Icon name={icon} color={content} size={18} />}
-      <AppText
-        variant="chip"
-        color={content}
-        maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-        style={styles.label}
-      >
+      <AppText variant="chip" color={content} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -57,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
   },
+  withIcon: { paddingLeft: 10, paddingRight: SPACING.md },
   label: { flexShrink: 1, textAlign: 'center' },
 });

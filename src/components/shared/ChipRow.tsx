@@ -1,27 +1,76 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { SCREEN_PADDING } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { Icon } from './Icon';
+import { CARD_PADDING } from './SurfaceCard';
+
+/** The `onLayout` handler with which a checked chip asks its row to scroll it into view. */
+export const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(
+  undefined,
+);
+
+/** A chip that ends beyond this is out of view on the narrowest phone. */
+const VISIBLE_WIDTH = 300;
 
 interface Props extends PropsWithChildren {
-  /** The parent's horizontal padding, through which the chips scroll to its edge. */
-  parentPadding: number;
+  /** What the row lies on. The chips scroll through its padding to its edge. */
+  surface: 'card' | 'background';
 }
 
-export function ChipRow({ parentPadding, children }: Props): ReactElement {
+/** A scrolling row. A chevron marks hidden chips, because the last visible one can end flush. */
+export function ChipRow({ surface, children }: Props): ReactElement {
+  const backgroundColor = usePalette().colors[surface];
+  const padding = surface === 'card' ? CARD_PADDING : SCREEN_PADDING;
+  const [hasHiddenChips, setHasHiddenChips] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const metricsRef = useRef({ rowWidth: Infinity, contentWidth: 0, scrollOffset: 0 });
+
+  function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
+    const { rowWidth, contentWidth, scrollOffset } = Object.assign(metricsRef.current, changes);
+    setHasHiddenChips(contentWidth - padding > rowWidth + scrollOffset);
+  }
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.x + layout.width < VISIBLE_WIDTH) return;
+    scrollViewRef.current?.scrollTo({ x: layout.x - VISIBLE_WIDTH / 2, animated: false });
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={[styles.row, { marginHorizontal: -parentPadding }]}
-      contentContainerStyle={[styles.content, { paddingHorizontal: parentPadding }]}
-    >
-      {children}
-    </ScrollView>
+    <View style={{ marginHorizontal: -padding }}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => updateMetrics({ rowWidth: nativeEvent.layout.width })}
+        onContentSizeChange={(contentWidth) => updateMetrics({ contentWidth })}
+        onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.x })}
+        contentContainerStyle={[styles.content, { paddingHorizontal: padding }]}
+      >
+        <RevealChipContext value={revealChip}>{children}</RevealChipContext>
+      </ScrollView>
+      {hasHiddenChips && (
+        <View
+          style={[styles.chevron, { backgroundColor, boxShadow: `-4px 0 4px ${backgroundColor}` }]}
+        >
+          <Icon name="chevron-right" color="secondaryText" size={18} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, gap: SPACING.sm },
+  chevron: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

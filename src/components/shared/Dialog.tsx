@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { PinnedTextScale } from './PinnedTextScale';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -51,7 +52,9 @@ export function Dialog({ title, actions, onClose, hasOwnScroll, children }: Prop
                 {children}
               </ScrollView>
             )}
-            <View style={styles.actions}>{actions}</View>
+            <PinnedTextScale>
+              <View style={styles.actions}>{actions}</View>
+            </PinnedTextScale>
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/theme/metrics';
 import { createThemedStyles, usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -35,6 +35,9 @@ export function InputBox(props: InputBoxProps): ReactElement {
     onFocusChange?.(isNowFocused);
   }
 
+  // While selectTextOnFocus is set, Android also selects all at a focused input's next layout
+  // (ReactEditText.onLayout), so the second digit typed would replace the first.
+  const isReselectionPossible = Platform.OS === 'android' && isFocused;
   const isError = mark === 'error';
   const focusColor = isFocused ? 'accent' : 'secondaryText';
   return (
@@ -65,9 +68,10 @@ export function InputBox(props: InputBoxProps): ReactElement {
           keyboardAppearance={scheme}
           {...inputProps}
           ref={inputRef}
+          selectTextOnFocus={inputProps.selectTextOnFocus && !isReselectionPossible}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={[styles.input, style]}
+          style={[styles.input, inputProps.value === '' ? styles.placeholder : style]}
         />
         {!!suffix && (
           <AppText aria-hidden variant="label" color="secondaryText" style={styles.suffix}>
@@ -107,14 +111,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.errorTint,
     boxShadow: `inset 0 0 0 1px ${colors.error}`,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 31 },
   input: {
     ...TYPOGRAPHY.button,
     flex: 1,
     minWidth: 0,
-    minHeight: 31,
     padding: 0,
     color: colors.text,
   },
-  suffix: { fontSize: 14, paddingTop: SPACING.xs },
+  placeholder: TYPOGRAPHY.body,
+  suffix: { fontSize: 14, paddingTop: 2 },
 }));

@@ -6,9 +6,9 @@ import { getFieldLabel } from '@/services/drafts/validateField';
 import { TYPOGRAPHY } from '@/theme/metrics';
 import type { FieldDraft } from '@/types/draft';
 import type { Field } from '@/types/form';
-import { fitFontSize } from '@/utils/fitFontSize';
 import type { Formatter } from '@/utils/formatter';
 import { getUnit } from '@/utils/quantities';
+import { fitFontSize } from '@/utils/textWidth';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 const MINIMUM_FONT_SIZE = 12;
@@ -39,17 +39,19 @@ export function NumberInput(props: Props): ReactElement {
   const label = getFieldLabel(field, unitSystem);
   const text = getFieldText(field, fieldDraft, formatter);
   const isRequired = (field.whenBlank ?? 'block') === 'block';
-  const fittedSize = fitFontSize(text.length, inputWidth / fontScale, TYPOGRAPHY.input.fontSize);
+  const fittedSize = fitFontSize(text, inputWidth / fontScale, TYPOGRAPHY.input.fontSize);
   const blankMark = isRequired && text === '' ? 'needed' : undefined;
-  const isAreaField = field.qualifier?.startsWith('area');
+  const suffix = [currencySymbol + unit.symbol, field.unitNote].filter(Boolean).join(' ');
 
   return (
     <InputBox
-      label={field.qualifier && !isAreaField ? `${label}, ${field.qualifier}` : label}
-      aria-label={[label, field.qualifier, unit.spokenName].filter(Boolean).join(', ')}
+      label={label}
+      aria-label={[label, field.qualifier, field.unitNote, unit.spokenName]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint={error ?? field.help}
       prefix={unit.prefix}
-      suffix={currencySymbol + unit.symbol}
+      suffix={suffix}
       caption={formatStationCaption(props)}
       mark={error === undefined ? blankMark : 'error'}
       placeholder={isRequired ? 'Needed' : 'Optional'}
@@ -60,11 +62,7 @@ export function NumberInput(props: Props): ReactElement {
       selectTextOnFocus
       autoCorrect={false}
       autoComplete="off"
-      style={
-        text === ''
-          ? styles.placeholder
-          : [styles.value, { fontSize: Math.max(fittedSize, MINIMUM_FONT_SIZE) }]
-      }
+      style={[styles.value, { fontSize: Math.max(fittedSize, MINIMUM_FONT_SIZE) }]}
       {...boxProps}
     />
   );
@@ -72,5 +70,4 @@ export function NumberInput(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   value: TYPOGRAPHY.input,
-  placeholder: TYPOGRAPHY.body,
 });

@@ -5,6 +5,7 @@ import { usePublishFooterHeight } from '@/hooks/useFooterHeight';
 import { layout } from '@/theme/layout';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { PinnedTextScale } from './PinnedTextScale';
 
 interface Props extends PropsWithChildren {
   fill?: 'card' | 'footer';
@@ -13,12 +14,15 @@ interface Props extends PropsWithChildren {
 
 /** The bar pinned to the bottom of a screen, within thumb reach. */
 export function ScreenFooter({ fill = 'card', contentStyle, children }: Props): ReactElement {
-  const backgroundColor = usePalette().colors[fill];
+  const { colors } = usePalette();
+  const surface = { backgroundColor: colors[fill], boxShadow: `0 -2px 10px ${colors.shadow}` };
   const paddingBottom = useSafeAreaInsets().bottom;
   const publishHeight = usePublishFooterHeight();
   return (
-    <View onLayout={publishHeight} style={[styles.footer, { backgroundColor, paddingBottom }]}>
-      <View style={[layout.column, styles.content, contentStyle]}>{children}</View>
+    <View onLayout={publishHeight} style={[styles.footer, surface, { paddingBottom }]}>
+      <View style={[layout.column, styles.content, contentStyle]}>
+        <PinnedTextScale>{children}</PinnedTextScale>
+      </View>
     </View>
   );
 }

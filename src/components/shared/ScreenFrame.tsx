@@ -4,9 +4,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { layout } from '@/theme/layout';
-import { PINNED_FONT_SCALE_LIMIT, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { PinnedTextScale } from './PinnedTextScale';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -22,25 +23,29 @@ export function ScreenFrame(props: Props): ReactElement {
   const { isNarrow } = useScreenSize();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
-      <View style={[layout.column, layout.row, styles.header]}>
-        {leadingAction ?? (
-          <ActionButton label="Back" icon="chevron-left" tone="card" isIconOnly onPress={goBack} />
-        )}
-        <AppText
-          role="heading"
-          variant={isNarrow ? 'heading' : 'title'}
-          maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-          style={layout.fill}
-        >
-          {title}
-        </AppText>
-        {trailingActions}
-      </View>
+      <PinnedTextScale>
+        <View style={[layout.column, layout.row, styles.header]}>
+          {leadingAction ?? (
+            <ActionButton
+              label="Back"
+              icon="chevron-left"
+              tone="card"
+              isIconOnly
+              onPress={goBack}
+            />
+          )}
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
+            {title}
+          </AppText>
+          {trailingActions}
+        </View>
+      </PinnedTextScale>
       {children}
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1, marginLeft: 2 },
   header: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

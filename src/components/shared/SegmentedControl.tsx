@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
 import { Chip } from './Chip';
 
@@ -45,6 +45,11 @@ export function SegmentedControl<Value>(props: Props<Value>): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.background },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.background,
+  },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 }));

@@ -44,7 +44,7 @@ export function StatePanel(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
+  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: '40%' },
   card: { alignItems: 'center', padding: SPACING.xl, paddingTop: 32 },
   action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 });

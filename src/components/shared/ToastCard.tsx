@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/theme/layout';
-import { PINNED_FONT_SCALE_LIMIT, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { PinnedTextScale } from './PinnedTextScale';
 import { Touchable } from './Touchable';
 
 export interface ToastAction {
@@ -22,32 +23,26 @@ export function ToastCard({ message, isError, action }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={layout.column}>
-      <View style={[layout.row, styles.toast]}>
-        {isError && <Icon name="alert-circle-outline" color="toastError" />}
-        <AppText
-          color="onFooter"
-          maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-          style={styles.message}
-        >
-          {message}
-        </AppText>
-        {action && (
-          <Touchable
-            role="button"
-            aria-label={action.label}
-            onPress={action.onPress}
-            style={styles.action}
-          >
-            <AppText
-              variant="button"
-              color="highlight"
-              maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
+      <PinnedTextScale>
+        <View style={[layout.row, styles.toast]}>
+          {isError && <Icon name="alert-circle-outline" color="toastError" />}
+          <AppText color="onFooter" style={styles.message}>
+            {message}
+          </AppText>
+          {action && (
+            <Touchable
+              role="button"
+              aria-label={action.label}
+              onPress={action.onPress}
+              style={styles.action}
             >
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
+              <AppText variant="button" color="highlight">
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      </PinnedTextScale>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { ScreenScrollView } from '@/components/shared/ScreenScrollView';
 import type { RouteParams } from '@/navigation/routes';
 import { CALCULATORS, MODULE_IDS } from '@/services/calculators';
 import { FORMULAS } from '@/services/reference';
-import { layout, SCREEN_PADDING } from '@/theme/layout';
+import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
 import type { ModuleId } from '@/types/calculation';
 import { AboutCards } from './components/AboutCards';
@@ -27,7 +27,7 @@ export function FormulasScreen({ route }: Props): ReactElement {
     <ScreenFrame title={module ? `${CALCULATORS[module].title} formulas` : 'About / formulas'}>
       {!module && (
         <View style={[layout.column, styles.topics]}>
-          <ChipRow parentPadding={SCREEN_PADDING}>
+          <ChipRow surface="background">
             {TOPICS.map((value) => (
               <Chip
                 key={value}

@@ -35,7 +35,7 @@ export function HistoryScreen(): ReactElement {
         <StatePanel
           icon="history"
           title="No calculations yet"
-          message="Each result is saved here when you leave its calculator."
+          message="Results are saved here automatically, ready to total and share."
           actionLabel="Go to Home"
           onAction={goHome}
         />

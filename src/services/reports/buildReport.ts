@@ -30,7 +30,7 @@ function formatInputRows(field: Field, inputs: Inputs, formatter: Formatter): Re
   const { [field.key]: value, currency } = inputs;
   if (typeof value !== 'number') return [];
   const fieldLabel = getFieldLabel(field, formatter.unitSystem);
-  const label = field.qualifier ? `${fieldLabel}, ${field.qualifier}` : fieldLabel;
+  const label = [fieldLabel, field.qualifier, field.unitNote].filter(Boolean).join(', ');
   const figure = formatter.formatInput(value, field.quantity);
   if (field.quantity !== 'price' || typeof currency !== 'string') return [{ label, figure }];
   const symbol = getCurrencySymbol(currency, formatter.locale.languageTag);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/shared/Chip';
 import { ChipRow } from '@/components/shared/ChipRow';
-import { CARD_PADDING } from '@/components/shared/SurfaceCard';
 import { addTaper, openGroup } from '@/services/drafts/editDraft';
 import type { FieldGroup } from '@/types/form';
 import { useAddArea } from '../hooks/useAddArea';
@@ -43,7 +42,7 @@ export function GroupChips({ groups }: Props): ReactElement | null {
   if (additions.length === 0) return null;
 
   return (
-    <ChipRow parentPadding={CARD_PADDING}>
+    <ChipRow surface="card">
       {additions.map(({ title, add }) => (
         <Chip
           key={title}

@@ -8,9 +8,12 @@ import { CALCULATORS } from '@/services/calculators';
 import { describeBlockers } from '@/services/drafts/describeDraft';
 import { evaluateDraft } from '@/services/drafts/evaluateDraft';
 import { getHeadline } from '@/services/reports/buildReport';
-import { PINNED_FONT_SCALE_LIMIT, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import { joinFigure } from '@/utils/text';
 import { useDraft, useFocus } from '../hooks/useSession';
+
+/** Leaves room for the detail line within the height of the buttons. */
+const COMPACT_FIGURE_SIZE = 28;
 
 interface Props {
   isCompact: boolean;
@@ -27,10 +30,11 @@ export function MainResult({ isCompact, availableWidth }: Props): ReactElement {
   const label = CALCULATORS[draft.module].report.getHeadlineLabel(draft.layout.choices);
   useSettledEffect(headline && `${label}: ${joinFigure(headline.figure)}`, announceText);
 
+  const compactDetail =
+    isCompact && [headline?.suffix, headline?.detail].filter(Boolean).join(' · ');
   const captionProps = {
     variant: 'chip',
     color: 'footerLabel',
-    maxFontSizeMultiplier: PINNED_FONT_SCALE_LIMIT,
   } as const;
   return (
     <View accessible style={isCompact ? styles.compact : styles.full}>
@@ -45,6 +49,7 @@ export function MainResult({ isCompact, availableWidth }: Props): ReactElement {
           <MainFigure
             figure={headline.figure}
             availableWidth={availableWidth}
+            maximumSize={compactDetail ? COMPACT_FIGURE_SIZE : undefined}
             color="onFooter"
             unitColor="highlight"
           />
@@ -52,9 +57,19 @@ export function MainResult({ isCompact, availableWidth }: Props): ReactElement {
           <AppText
             variant={isCompact ? 'label' : 'heading'}
             color="onFooter"
-            maxFontSizeMultiplier={isCompact ? 1 : PINNED_FONT_SCALE_LIMIT}
+            maxFontSizeMultiplier={isCompact ? 1 : undefined}
           >
             {describeBlockers(draft, focusedKey, formatter.unitSystem)}
+          </AppText>
+        )}
+        {!!compactDetail && (
+          <AppText
+            variant="label"
+            color="footerLabel"
+            maxFontSizeMultiplier={1}
+            style={styles.compactDetail}
+          >
+            {compactDetail}
           </AppText>
         )}
       </View>
@@ -71,5 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  compactDetail: { marginTop: -2, fontSize: 12 },
   figure: { minHeight: 45, justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ const ABOUT_SECTIONS = [
     title: 'Privacy',
     paragraphs: [
       'Roadbed works offline. It has no account, asks for no permission, and collects and sends nothing. A calculation leaves the app only when you copy or share it.',
-      'On an iPhone, your own iCloud or computer backup can contain your history and settings. On Android, Roadbed is left out of backups.',
+      'On an iPhone or iPad, your own iCloud or computer backup can contain your history and settings. On Android they are left out of Google’s backup, but a phone-to-phone transfer that you start may copy them.',
     ],
   },
   {

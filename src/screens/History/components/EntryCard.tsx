@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { Icon } from '@/components/shared/Icon';
 import { IconCircle } from '@/components/shared/IconCircle';
 import { ModuleIcon } from '@/components/shared/ModuleIcon';
 import { useCardStyle } from '@/components/shared/SurfaceCard';
@@ -42,6 +41,16 @@ export function EntryCard({ row, isSelected, onPress, onSelect, onDelete }: Prop
     else onSelect();
   }
 
+  function renderIcon(): ReactElement {
+    if (isSelected)
+      return <IconCircle name="check-bold" color={colors.onAccent} tint={colors.accent} />;
+    if (isSelecting) return <View style={styles.emptyCheck} />;
+    if (module) return <ModuleIcon module={module} />;
+    return (
+      <IconCircle name="file-alert-outline" color={colors.warning} tint={colors.warningTint} />
+    );
+  }
+
   return (
     <Pressable
       role={isSelecting ? 'checkbox' : 'button'}
@@ -51,16 +60,17 @@ export function EntryCard({ row, isSelected, onPress, onSelect, onDelete }: Prop
       onAccessibilityAction={performAction}
       onPress={onPress}
       onLongPress={onSelect}
-      style={({ pressed }) => [cardStyle, styles.card, (pressed || isSelected) && styles.tinted]}
+      style={({ pressed }) => [
+        cardStyle,
+        styles.card,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
     >
-      {module ? (
-        <ModuleIcon module={module} />
-      ) : (
-        <IconCircle name="file-alert-outline" color={colors.warning} tint={colors.warningTint} />
-      )}
+      {renderIcon()}
       <View style={layout.fill}>
         <View style={styles.titleRow}>
-          <AppText variant="label" color="secondaryText" style={layout.fill}>
+          <AppText variant="label" color="secondaryText" style={styles.title}>
             {title}
           </AppText>
           <AppText variant="label" color="secondaryText">
@@ -72,19 +82,23 @@ export function EntryCard({ row, isSelected, onPress, onSelect, onDelete }: Prop
           {detail}
         </AppText>
       </View>
-      {isSelecting && (
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          color={isSelected ? 'accent' : 'inputBorder'}
-          size={26}
-        />
-      )}
     </Pressable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
-  tinted: { backgroundColor: colors.accentTint },
-  titleRow: { flexDirection: 'row', gap: SPACING.sm },
+  selected: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+  pressed: { backgroundColor: colors.accentTint },
+  emptyCheck: {
+    width: 28,
+    height: 28,
+    margin: 6,
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+  },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // The time moves to its own line before the title gets narrower than this.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 }));

@@ -4,7 +4,8 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { Chip } from '@/components/shared/Chip';
 import { ChipRow } from '@/components/shared/ChipRow';
 import { Icon } from '@/components/shared/Icon';
-import { layout, SCREEN_PADDING } from '@/theme/layout';
+import { PinnedTextScale } from '@/components/shared/PinnedTextScale';
+import { layout } from '@/theme/layout';
 import {
   PINNED_FONT_SCALE_LIMIT,
   RADIUS,
@@ -64,17 +65,19 @@ export function HistoryFilters({ filter, onChange }: Props): ReactElement {
           />
         )}
       </View>
-      <ChipRow parentPadding={SCREEN_PADDING}>
-        {MODULE_FILTERS.map(({ module, label }) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            isChecked={module === filter.module}
-            onPress={() => onChange({ module })}
-          />
-        ))}
-      </ChipRow>
+      <PinnedTextScale>
+        <ChipRow surface="background">
+          {MODULE_FILTERS.map(({ module, label }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isChecked={module === filter.module}
+              onPress={() => onChange({ module })}
+            />
+          ))}
+        </ChipRow>
+      </PinnedTextScale>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ReportRows } from '@/components/report/ReportRows';
 import { ShareButton } from '@/components/share/ShareButton';
 import { ActionButton } from '@/components/shared/ActionButton';
@@ -8,13 +8,15 @@ import { type Progress, ProgressBar } from '@/components/shared/ProgressBar';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { useDeleteEntries } from '@/hooks/useDeleteEntries';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { calculateTotals } from '@/services/export/calculateTotals';
 import { layout } from '@/theme/layout';
-import { PINNED_FONT_SCALE_LIMIT, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import type { SelectedEntries } from '../hooks/useEntrySelection';
 
-/** The totals scroll beyond this fraction of the screen's height. */
-const TOTALS_HEIGHT_RATIO = 0.22;
+/** The totals scroll beyond these heights. Each cuts a row in half, which shows that they do. */
+const MAXIMUM_TOTALS_HEIGHT = 236;
+const MAXIMUM_TOTALS_HEIGHT_WHEN_SHORT = 108;
 
 interface Props {
   selectedEntries: SelectedEntries;
@@ -25,7 +27,9 @@ interface Props {
 export function SelectionFooter({ selectedEntries, progress, onDeleted }: Props): ReactElement {
   const formatter = useFormatter();
   const deleteEntries = useDeleteEntries();
-  const maxHeight = useWindowDimensions().height * TOTALS_HEIGHT_RATIO;
+  const maxHeight = useScreenSize().isShort
+    ? MAXIMUM_TOTALS_HEIGHT_WHEN_SHORT
+    : MAXIMUM_TOTALS_HEIGHT;
   const entries = useMemo(
     () => [...selectedEntries.values()].filter((entry) => entry !== undefined),
     [selectedEntries],
@@ -54,12 +58,7 @@ export function SelectionFooter({ selectedEntries, progress, onDeleted }: Props)
         </ScrollView>
       )}
       {!progress && remark !== undefined && (
-        <AppText
-          variant="label"
-          color="secondaryText"
-          maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-          style={layout.centeredText}
-        >
+        <AppText variant="label" color="secondaryText" style={layout.centeredText}>
           {remark}
         </AppText>
       )}

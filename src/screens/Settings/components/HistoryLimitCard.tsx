@@ -32,7 +32,7 @@ export function HistoryLimitCard(): ReactElement {
     <SurfaceCard>
       <SettingChoice
         label="History limit"
-        caption="At the limit, each new calculation replaces the oldest."
+        caption="At the limit, the oldest makes room."
         segments={HISTORY_LIMITS.map((value) => ({ value, label: formatCount(value, locale) }))}
         selectedValue={historyLimit}
         onSelect={selectLimit}

@@ -21,9 +21,9 @@ const ALONG: Point = [0.95, -0.31];
 const ACROSS: Point = [0.95, 0.31];
 const DOWN: Point = [0, 1];
 /** The drawn length plus the drawn width. */
-const EDGE_TOTAL = 226;
-const LEFT_MARGIN = 40;
-const TOP_MARGIN = 26;
+const EDGE_TOTAL = 250;
+const LEFT_MARGIN = 22;
+const TOP_MARGIN = 20;
 
 interface MatOutline {
   startLeft: Point;

@@ -56,7 +56,7 @@ export const TACK_GROUP: FieldGroup = {
 export const PAVER_GROUP: FieldGroup = {
   id: 'paver',
   title: 'Paver',
-  description: 'The speed that matches the plant, and the loose depth.',
+  description: 'Paver speed, hours and loose depth.',
   fields: [
     {
       key: 'deliveryRate',

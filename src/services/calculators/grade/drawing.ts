@@ -18,6 +18,7 @@ const MAXIMUM_DRAWN_RUN = 244;
 const MAXIMUM_DRAWN_RISE = 132;
 const RISE_LABEL_WIDTH = 62;
 const TOP_MARGIN = 26;
+const ANGLE_ARC_RADIUS = 84;
 /** Gradients outside these limits are too thin to see at scale. */
 const MINIMUM_DRAWN_GRADIENT = 0.08;
 const MAXIMUM_DRAWN_GRADIENT = 8;
@@ -34,6 +35,17 @@ function drawSlopeLabel(text: string, left: Point, right: Point): Shape {
   const position = movePoint(getMidpoint(left, right), [Math.sin(angle), -Math.cos(angle)], 10);
   const maximumWidth = Math.hypot(right[0] - left[0], right[1] - left[1]);
   return createLabel(text, position, { maximumWidth, rotation: (angle * 180) / Math.PI });
+}
+
+/** Returns the arc that marks the angle between the run and the slope. */
+function drawAngleArc(toe: Point, crest: Point): Shape {
+  const [deltaX, deltaY] = [crest[0] - toe[0], crest[1] - toe[1]];
+  const radius = Math.min(ANGLE_ARC_RADIUS, Math.abs(deltaX) * 0.7);
+  const angle = Math.atan2(deltaY, Math.abs(deltaX));
+  const points = [0, 0.2, 0.4, 0.6, 0.8, 1].map((share) =>
+    movePoint(toe, [Math.sign(deltaX) * Math.cos(angle * share), Math.sin(angle * share)], radius),
+  );
+  return createLines([points], { stroke: 'slopeLine', strokeWidth: 1.5 });
 }
 
 export function getGradeDrawings(
@@ -61,6 +73,7 @@ export function getGradeDrawings(
   const [left, right] = isFalling ? [crest, toe] : [toe, crest];
   const shapes = [
     createPolygon([toe, heel, crest], { fill: 'slopeFill' }),
+    drawAngleArc(toe, crest),
     createLines([[toe, crest]], { stroke: 'slopeLine', strokeWidth: 4 }),
     drawSlopeLabel(`${percentText} · ${angleText}`, left, right),
   ];

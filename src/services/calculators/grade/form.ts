@@ -39,7 +39,7 @@ export const KNOWN_PAIRS = KNOWN_FIELDS.flatMap((first, index) =>
 export const STAKES_GROUP: FieldGroup = {
   id: 'stakes',
   title: 'Stakes',
-  description: 'The elevation at each stake along the run.',
+  description: 'Elevations along the run.',
   fields: [
     {
       key: 'startElevation',

@@ -51,7 +51,7 @@ export const PRICE_GROUP: FieldGroup = {
 export const STATIONS_GROUP: FieldGroup = {
   id: 'stations',
   title: 'Stations',
-  description: 'Type the number without the +, in either order.',
+  description: 'In either order. No need to type the +.',
   fields: [
     { key: 'startStation', label: 'Start station', quantity: 'station', sign: 'nonNegative' },
     { key: 'endStation', label: 'End station', quantity: 'station', sign: 'nonNegative' },

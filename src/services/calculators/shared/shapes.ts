@@ -1,10 +1,9 @@
 import type { DrawingColor, LabelShape, PathShape, Point } from '@/types/drawing';
+import { fitFontSize } from '@/utils/textWidth';
 
 export const DRAWING_WIDTH = 326;
 export const LABEL_FONT_SIZE = 13;
 
-/** An upper bound on the advance of a digit in Inter SemiBold, as a fraction of the font size. */
-const GLYPH_WIDTH_RATIO = 0.64;
 const TICK_LENGTH = 5;
 
 type PathStyle = Omit<PathShape, 'kind' | 'data'>;
@@ -27,10 +26,6 @@ export function movePoint([x, y]: Point, [deltaX, deltaY]: Point, distance = 1):
 
 export function getMidpoint(start: Point, end: Point): Point {
   return [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2];
-}
-
-export function estimateTextWidth(text: string): number {
-  return text.length * LABEL_FONT_SIZE * GLYPH_WIDTH_RATIO;
 }
 
 function joinPoints(points: Point[]): string {
@@ -89,6 +84,6 @@ export function createDimensionLine(
 
 export function createLabel(text: string, position: Point, options: LabelOptions): LabelShape {
   const { maximumWidth, anchor = 'middle', color = 'label', rotation = 0 } = options;
-  const fontSize = LABEL_FONT_SIZE * Math.min(1, maximumWidth / estimateTextWidth(text));
+  const fontSize = fitFontSize(text, maximumWidth, LABEL_FONT_SIZE);
   return { kind: 'label', text, position, anchor, color, rotation, fontSize };
 }

@@ -19,7 +19,7 @@ type TrenchCalculation = Calculation<TrenchInputs, TrenchOutputs>;
 
 const CENTER_X = DRAWING_WIDTH / 2;
 const GROUND_Y = 32;
-const MAXIMUM_DRAWN_WIDTH = 196;
+const MAXIMUM_DRAWN_WIDTH = 190;
 const MAXIMUM_DRAWN_DEPTH = 124;
 const MINIMUM_GROUND_HEIGHT = 40;
 /** The soil on each side that holds the wall and depth labels. */
@@ -110,14 +110,16 @@ export function getTrenchDrawings(calculation: TrenchCalculation, formatter: For
   const drawWidthLine = (width: number, y: number): Shape =>
     createDimensionLine([project(-width / 2, 0)[0], y], [project(width / 2, 0)[0], y]);
 
-  const topText = formatResultText(outputs.topWidth, 'length', formatter);
   const bottomText = formatInputText(bottomWidth, 'length', formatter);
+  const topText = isGreater(outputs.topWidth, bottomWidth)
+    ? formatResultText(outputs.topWidth, 'length', formatter)
+    : bottomText;
   const depthText = formatInputText(depth, 'length', formatter);
   const wallText = describeWalls(inputs, formatter);
   const sideLabelY = GROUND_Y + groundHeight / 2;
   const sideLabel = { maximumWidth: SIDE_LABEL_WIDTH, color: 'labelOnSoil' } as const;
   const lowerLineY = GROUND_Y + groundHeight + 9;
-  const depthLineX = DRAWING_WIDTH - 9;
+  const depthLineX = DRAWING_WIDTH - 11;
   const layers = drawLayers(calculation, depth, scale, project);
 
   const shapes = [
@@ -146,7 +148,7 @@ export function getTrenchDrawings(calculation: TrenchCalculation, formatter: For
       width: DRAWING_WIDTH,
       height: lowerLineY + 23,
       shapes,
-      legend: layers.map(({ label, color }) => ({ label, color })),
+      legend: layers.length > 1 ? layers.map(({ label, color }) => ({ label, color })) : [],
       caption,
       description: `Trench section ${depthText} deep, ${bottomText} wide at the bottom and ${topText} at the top. Walls: ${wallText}`,
     },

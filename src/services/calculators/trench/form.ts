@@ -43,7 +43,7 @@ const BENCH_FIELDS: Field[] = [
     range: { minimum: 1, maximum: 20, message: 'Bench count must be between 1 and 20' },
     help: 'The number of tiers, counting the bottom one.',
   },
-  { key: 'benchWidth', label: 'Bench width', qualifier: 'each side', quantity: 'length' },
+  { key: 'benchWidth', label: 'Bench width', unitNote: 'each side', quantity: 'length' },
   { key: 'benchHeight', label: 'Bench height', quantity: 'length' },
 ];
 
@@ -69,14 +69,14 @@ const PIPE_FIELDS: Field[] = [
 const END_DEPTH_GROUP: FieldGroup = {
   id: 'endDepth',
   title: 'End depth',
-  description: 'For a trench that deepens evenly along its length.',
+  description: 'For a trench on an even grade.',
   fields: [{ key: 'endDepth', label: 'End depth', quantity: 'length', whenBlank: 'omit' }],
 };
 
 export const STONE_COVER_GROUP: FieldGroup = {
   id: 'stoneCover',
   title: 'Stone cover',
-  description: 'Stone from the bedding to a height above the pipe.',
+  description: 'Stone up to a height above the pipe.',
   fields: [
     { ...PIPE_FIELD, key: 'coverDepth', label: 'Cover over pipe', whenBlank: 'omit' },
     {

@@ -3,8 +3,9 @@ import type { Calculation } from '@/types/calculation';
 import type { Drawing, DrawingColor, LegendItem, Shape } from '@/types/drawing';
 import type { Formatter } from '@/utils/formatter';
 import { getUnit } from '@/utils/quantities';
+import { estimateTextWidth } from '@/utils/textWidth';
 import { formatResultText } from '../shared/rows';
-import { createLabel, createRectangle, DRAWING_WIDTH, estimateTextWidth } from '../shared/shapes';
+import { createLabel, createRectangle, DRAWING_WIDTH, LABEL_FONT_SIZE } from '../shared/shapes';
 import type { TruckInputs, TruckOutputs } from './calculate';
 
 type TruckCalculation = Calculation<TruckInputs, TruckOutputs>;
@@ -34,7 +35,7 @@ function drawCycle({ inputs, outputs }: TruckCalculation, formatter: Formatter):
     const width = MINIMUM_SEGMENT_WIDTH + (scaledWidth * time) / outputs.cycleTime;
     const { text } = formatter.formatResult(time, 'minutes');
     shapes.push(createRectangle([left, 0], [width, CYCLE_BAR_HEIGHT], 6, color));
-    if (estimateTextWidth(text) + 2 <= width) {
+    if (estimateTextWidth(text, LABEL_FONT_SIZE) + 2 <= width) {
       const options = { maximumWidth: width, color: 'labelOnFill' } as const;
       shapes.push(createLabel(text, [left + width / 2, 18.5], options));
     }

@@ -20,7 +20,7 @@ const HAUL_FIELDS: Field[] = [
   {
     key: 'haulDistance',
     label: 'Haul distance',
-    qualifier: 'one way',
+    unitNote: 'one way',
     quantity: 'haulDistance',
     sign: 'nonNegative',
   },
@@ -68,7 +68,7 @@ const SECTIONS: FormSection[] = [{ id: 'haul', fields: HAUL_FIELDS }];
 export const QUANTITY_GROUP: FieldGroup = {
   id: 'quantity',
   title: 'Quantity',
-  description: 'The loads and shifts that a loose volume takes.',
+  description: 'Loads and shifts to move a volume.',
   fields: [
     {
       key: 'volumeToMove',
@@ -83,7 +83,7 @@ export const QUANTITY_GROUP: FieldGroup = {
 export const WEIGHT_LIMIT_GROUP: FieldGroup = {
   id: 'weightLimit',
   title: 'Weight limit',
-  description: 'Caps each load at what the truck may carry.',
+  description: 'Caps each load at the truck’s payload.',
   fields: [
     { key: 'payload', label: 'Payload', quantity: 'mass', whenBlank: 'omit' },
     {

@@ -3,7 +3,7 @@ import { Chip } from '@/components/shared/Chip';
 import { ChipRow } from '@/components/shared/ChipRow';
 import { GRADE_LABEL_NAMES } from '@/services/calculators/grade/form';
 import { setChoices } from '@/services/drafts/fieldDrafts';
-import { layout, SCREEN_PADDING } from '@/theme/layout';
+import { layout } from '@/theme/layout';
 import { useDraft, useSession } from '../../hooks/useSession';
 
 /** Attaches a label to the result. Tapping the selected label removes it. */
@@ -17,7 +17,7 @@ export function GradeLabelPicker(): ReactElement {
   }
 
   return (
-    <ChipRow parentPadding={SCREEN_PADDING}>
+    <ChipRow surface="background">
       {Object.entries(GRADE_LABEL_NAMES).map(([value, label]) => (
         <Chip
           key={value}

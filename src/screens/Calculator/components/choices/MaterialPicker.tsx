@@ -5,7 +5,6 @@ import { getMaterialSelection } from '@/services/calculators/base/form';
 import { applySelection } from '@/services/drafts/editDraft';
 import { setChoices } from '@/services/drafts/fieldDrafts';
 import { CUSTOM_MATERIAL } from '@/services/presets';
-import { SCREEN_PADDING } from '@/theme/layout';
 import { useDraft, useSession } from '../../hooks/useSession';
 import { PresetChips } from './PresetChips';
 
@@ -21,7 +20,7 @@ export function MaterialPicker(): ReactElement {
   }
 
   return (
-    <ChipRow parentPadding={SCREEN_PADDING}>
+    <ChipRow surface="background">
       <PresetChips
         module="base"
         tone="card"

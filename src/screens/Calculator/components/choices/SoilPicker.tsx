@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ChipRow } from '@/components/shared/ChipRow';
-import { CARD_PADDING } from '@/components/shared/SurfaceCard';
 import { getSoilSelection } from '@/services/calculators/trench/form';
 import { applySelection } from '@/services/drafts/editDraft';
 import { useDraft, useSession } from '../../hooks/useSession';
@@ -10,7 +9,7 @@ export function SoilPicker(): ReactElement {
   const { updateDraft } = useSession();
   const { soilId, soilName } = useDraft((draft) => draft.layout.choices);
   return (
-    <ChipRow parentPadding={CARD_PADDING}>
+    <ChipRow surface="card">
       <PresetChips
         module="trench"
         tone="neutral"

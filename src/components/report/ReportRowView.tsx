@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import { SPACING } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/usePalette';
+import type { ReportRow } from '@/types/report';
+import { joinFigure } from '@/utils/text';
+import { FigureText } from './FigureText';
+
+/** The screen width that one character of a row takes on average, padding included. */
+const WIDTH_PER_CHARACTER = 10.5;
+
+interface Props {
+  row: ReportRow;
+  hasDivider: boolean;
+}
+
+/** A labelled value. Its alternate moves under it, then it moves under its label, to fit. */
+export function ReportRowView({ row, hasDivider }: Props): ReactElement {
+  const { label, caption, figure, alternate } = row;
+  const styles = useStyles();
+  const { width, fontScale } = useScreenSize();
+  const alternateText = alternate ? joinFigure(alternate) : '';
+  const characterCount = label.length + alternateText.length + joinFigure(figure).length;
+  const isStacked = characterCount * WIDTH_PER_CHARACTER * fontScale > width;
+
+  return (
+    <View accessible style={[styles.row, hasDivider && styles.divided]}>
+      <View style={styles.label}>
+        <AppText color="secondaryText">{label}</AppText>
+        {caption !== undefined && (
+          <AppText variant="label" color="secondaryText" style={styles.caption}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.values, !isStacked && styles.inlineValues]}>
+        <FigureText figure={figure} style={styles.value} />
+        {alternate && !isStacked && <View style={styles.dot} />}
+        {alternate && (
+          <AppText variant="label" color="secondaryText" style={styles.value}>
+            {alternateText}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: 11,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  // A long label wraps beside its value until it is down to this basis.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  caption: { fontSize: 12 },
+  values: { flexShrink: 1, marginLeft: 'auto' },
+  inlineValues: { flexDirection: 'row-reverse', alignItems: 'center', gap: 6 },
+  value: { textAlign: 'right' },
+  dot: { width: 3, height: 3, borderRadius: 2, backgroundColor: colors.inputBorder },
+}));
