@@ -1,10 +1,11 @@
 import { createContext, type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING } from '@/theme/layout';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { Icon } from './Icon';
 import { CARD_PADDING } from './SurfaceCard';
+import { Touchable } from './Touchable';
 
 /** The `onLayout` handler with which a checked chip asks its row to scroll it into view. */
 export const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(
@@ -13,6 +14,7 @@ export const RevealChipContext = createContext<((event: LayoutChangeEvent) => vo
 
 /** A chip that ends beyond this is out of view on the narrowest phone. */
 const VISIBLE_WIDTH = 300;
+const CHEVRON_SIZE = 20;
 
 interface Props extends PropsWithChildren {
   /** What the row lies on. The chips scroll through its padding to its edge. */
@@ -30,6 +32,11 @@ export function ChipRow({ surface, children }: Props): ReactElement {
   function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
     const { rowWidth, contentWidth, scrollOffset } = Object.assign(metricsRef.current, changes);
     setHasHiddenChips(contentWidth - padding > rowWidth + scrollOffset);
+  }
+
+  function scrollForward(): void {
+    const { scrollOffset, rowWidth } = metricsRef.current;
+    scrollViewRef.current?.scrollTo({ x: scrollOffset + rowWidth - 2 * TOUCH_TARGET });
   }
 
   function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -53,11 +60,15 @@ export function ChipRow({ surface, children }: Props): ReactElement {
         <RevealChipContext value={revealChip}>{children}</RevealChipContext>
       </ScrollView>
       {hasHiddenChips && (
-        <View
+        <Touchable
+          role="button"
+          aria-label="Show more"
+          hitSlop={{ left: TOUCH_TARGET - CHEVRON_SIZE }}
+          onPress={scrollForward}
           style={[styles.chevron, { backgroundColor, boxShadow: `-4px 0 4px ${backgroundColor}` }]}
         >
-          <Icon name="chevron-right" color="secondaryText" size={18} />
-        </View>
+          <Icon name="chevron-right" color="secondaryText" size={CHEVRON_SIZE} />
+        </Touchable>
       )}
     </View>
   );
@@ -71,6 +82,5 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
 });
