@@ -47,13 +47,13 @@ export function createCalculatorSession(
 
   function reportFocus(key: string, isFocused: boolean): void {
     if (isFocused) focusStore.setState({ focusedKey: key, pendingKey: null });
-    else if (getFocusedKey() === key) focusStore.setState({ focusedKey: null });
+    else if (getFocusedKey() === key) focusStore.setState({ focusedKey: null, pendingKey: null });
   }
 
   function focusField(key: string): void {
-    const handle = handles.get(key)?.current;
-    if (handle) handle.focus();
-    else focusStore.setState({ pendingKey: key });
+    // A mounted field is also pending, because a layout change in the same event can remount it.
+    focusStore.setState({ pendingKey: key });
+    handles.get(key)?.current?.focus();
   }
 
   return {
