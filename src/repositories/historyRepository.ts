@@ -9,6 +9,8 @@ const { placeholder } = sql;
 const { normalizedNote, ...rowColumns } = getTableColumns(entryTable);
 
 const HAS_ID = eq(entryTable.id, placeholder('id'));
+// One JSON array binds any number of ids to a statement that is prepared once.
+const HAS_LISTED_ID = sql`${entryTable.id} IN (SELECT value FROM json_each(${placeholder('idsJson')}))`;
 const HAS_MODULE = eq(entryTable.module, placeholder('module'));
 // The first term lets SQLite use the partial search index.
 const MATCHES_NOTE = sql`${normalizedNote} <> '' AND ${normalizedNote} LIKE ${placeholder('pattern')} ESCAPE '\\'`;
@@ -40,8 +42,9 @@ export function createHistoryRepository(database: Database): HistoryStore {
   const listByNote = prepareList(MATCHES_NOTE);
   const listByModuleAndNote = prepareList(MATCHES_MODULE_AND_NOTE);
   const selectById = database.select(rowColumns).from(entryTable).where(HAS_ID).prepare();
+  const selectByIds = database.select(rowColumns).from(entryTable).where(HAS_LISTED_ID).prepare();
   const selectCount = database.select({ rowCount: count() }).from(entryTable).prepare();
-  const deleteById = database.delete(entryTable).where(HAS_ID).prepare();
+  const deleteByIds = database.delete(entryTable).where(HAS_LISTED_ID).prepare();
   const deleteAll = database.delete(entryTable).prepare();
   const deleteOldest = database
     .delete(entryTable)
@@ -111,8 +114,9 @@ export function createHistoryRepository(database: Database): HistoryStore {
     },
     deleteEntries: (ids) =>
       runInTransaction(database, () => {
-        const rows = ids.flatMap((id) => selectById.all({ id }));
-        ids.forEach((id) => deleteById.run({ id }));
+        const values = { idsJson: JSON.stringify(ids) };
+        const rows = selectByIds.all(values);
+        deleteByIds.run(values);
         return rows;
       }),
     restoreEntries: (rows) => runInTransaction(database, () => rows.forEach(insertRow)),
