@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanup } from '@testing-library/react-native/pure';
 import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
@@ -10,6 +10,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Jest has no layout, so a test that needs a measurement supplies it.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: jest.fn(() => null),
+}));
 
 setUpTests();
 
@@ -22,6 +28,8 @@ beforeEach(() => {
   });
 });
 
+// This runs before the library's own cleanup, which first yields to the event loop and would let a
+// pending timer update the tree outside act().
 afterEach(async () => {
   // Unmounting can show a toast, and toasts and their timers outlive the rendered tree.
   await cleanup();
