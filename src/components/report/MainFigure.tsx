@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 import { AppText } from '@/components/shared/AppText';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { PINNED_FONT_SCALE_LIMIT, TYPOGRAPHY } from '@/theme/metrics';
@@ -9,6 +8,7 @@ import { getUnitSeparator } from '@/utils/text';
 import { estimateTextWidth } from '@/utils/textWidth';
 
 const MINIMUM_FONT_SIZE = 16;
+const MINIMUM_UNIT_SIZE = 13;
 const UNIT_SIZE_RATIO = 0.55;
 
 interface Props {
@@ -35,27 +35,25 @@ export function MainFigure(props: Props): ReactElement {
     estimateTextWidth(unitText, fontScale * UNIT_SIZE_RATIO);
   const fittedSize = Math.min(availableWidth / widthPerFontSize, maximumSize);
   const fontSize = Math.max(fittedSize, MINIMUM_FONT_SIZE);
+  const sizeStyles = useMemo(
+    () => ({
+      figure: { flexShrink: 1, fontSize, letterSpacing: -fontSize / maximumSize },
+      unit: { fontSize: Math.max(fontSize * UNIT_SIZE_RATIO, MINIMUM_UNIT_SIZE), letterSpacing: 0 },
+    }),
+    [fontSize, maximumSize],
+  );
   return (
     <AppText
       testID="main-result"
       variant="mainResult"
       color={color}
       maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
-      style={[styles.figure, { fontSize, letterSpacing: -fontSize / maximumSize }]}
+      style={sizeStyles.figure}
     >
       {figure.text}
-      <AppText
-        variant="strong"
-        color={unitColor}
-        style={[styles.unit, { fontSize: Math.max(fontSize * UNIT_SIZE_RATIO, 13) }]}
-      >
+      <AppText variant="strong" color={unitColor} style={sizeStyles.unit}>
         {unitText}
       </AppText>
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { flexShrink: 1 },
-  unit: { letterSpacing: 0 },
-});

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { type TextVariant, TYPOGRAPHY } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
-import { usePalette } from '@/theme/usePalette';
+import { createThemedStyles } from '@/theme/usePalette';
 import { useFontScaleLimit } from './PinnedTextScale';
 
 interface Props extends TextProps {
@@ -10,21 +10,22 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function AppText({
-  variant = 'body',
-  color = 'text',
-  style,
-  ...props
-}: Props): ReactElement {
-  const { colors } = usePalette();
+/** It is memoized, so that a keystroke skips the labels and units around a changed number. */
+export const AppText = memo(function AppText(props: Props): ReactElement {
+  const { variant = 'body', color = 'text', style, maxFontSizeMultiplier, ...textProps } = props;
+  const colorStyles = useColorStyles();
   const inheritedLimit = useFontScaleLimit();
   return (
     <Text
-      {...props}
-      maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? inheritedLimit}
-      style={[styles[variant], { color: colors[color] }, style]}
+      {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? inheritedLimit}
+      style={[variantStyles[variant], colorStyles[color], style]}
     />
   );
-}
+});
 
-const styles = StyleSheet.create(TYPOGRAPHY);
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const useColorStyles = createThemedStyles((colors): Record<string, TextStyle> =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

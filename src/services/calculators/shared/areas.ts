@@ -37,16 +37,21 @@ export function getAreaSectionId(areaNumber: number): string {
   return `area${areaNumber}`;
 }
 
-function listAreaNumbers(areaCount: number): number[] {
-  return Array.from({ length: areaCount }, (_, index) => index + 1);
-}
-
-function getAreaValue(inputs: Inputs, key: string, areaNumber: number): number | undefined {
-  const value = inputs[getAreaKey(key, areaNumber)];
+function getNumber(inputs: Inputs, key: string): number | undefined {
+  const value = inputs[key];
   return typeof value === 'number' ? value : undefined;
 }
 
-const AREA_NUMBERS = listAreaNumbers(MAXIMUM_AREA_COUNT);
+const AREA_NUMBERS = Array.from({ length: MAXIMUM_AREA_COUNT }, (_, index) => index + 1);
+
+/** Built once, because every keystroke looks up each area. */
+const AREA_KEYS = AREA_NUMBERS.map((areaNumber) => ({
+  areaNumber,
+  lengthKey: getAreaKey('length', areaNumber),
+  widthKey: getAreaKey('width', areaNumber),
+  endWidthKey: getAreaKey('endWidth', areaNumber),
+  countKey: getAreaKey('count', areaNumber),
+}));
 
 const AREA_SECTIONS: FormSection[] = AREA_NUMBERS.map((areaNumber) => ({
   id: getAreaSectionId(areaNumber),
@@ -73,12 +78,12 @@ export interface NumberedArea extends AreaShape {
 
 /** Returns the areas that have both a length and a width. */
 export function readAreas(inputs: Inputs): NumberedArea[] {
-  return AREA_NUMBERS.flatMap((areaNumber) => {
-    const length = getAreaValue(inputs, 'length', areaNumber);
-    const startWidth = getAreaValue(inputs, 'width', areaNumber);
+  return AREA_KEYS.flatMap(({ areaNumber, lengthKey, widthKey, endWidthKey, countKey }) => {
+    const length = getNumber(inputs, lengthKey);
+    const startWidth = getNumber(inputs, widthKey);
     if (length === undefined || startWidth === undefined) return [];
-    const endWidth = getAreaValue(inputs, 'endWidth', areaNumber) ?? startWidth;
-    const count = getAreaValue(inputs, 'count', areaNumber) ?? 1;
+    const endWidth = getNumber(inputs, endWidthKey) ?? startWidth;
+    const count = getNumber(inputs, countKey) ?? 1;
     return [{ areaNumber, length, startWidth, endWidth, count }];
   });
 }
@@ -91,12 +96,10 @@ export function inferAreaCount(inputs: Inputs): number {
 }
 
 export function findAreaErrors(inputs: Inputs): FieldError[] {
-  return AREA_NUMBERS.filter(
-    (areaNumber) =>
-      getAreaValue(inputs, 'width', areaNumber) === 0 &&
-      !getAreaValue(inputs, 'endWidth', areaNumber),
-  ).map((areaNumber) => ({
-    fieldKey: getAreaKey('endWidth', areaNumber),
+  return AREA_KEYS.filter(
+    ({ widthKey, endWidthKey }) => inputs[widthKey] === 0 && !inputs[endWidthKey],
+  ).map(({ endWidthKey }) => ({
+    fieldKey: endWidthKey,
     message: 'Width or end width must be greater than 0',
     isIncomplete: true,
   }));
