@@ -51,7 +51,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   inputBorder: '#72819B',
   accent: '#7DD3FC',
   onAccent: '#06263A',
-  accentTint: '#14344B',
+  accentTint: '#133249',
   footer: '#24344F',
   footerButton: '#3E4C64',
   onFooter: '#FFFFFF',

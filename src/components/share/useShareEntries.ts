@@ -38,13 +38,9 @@ export function useShareEntries({ entries, formatter, title, onFinish }: Options
     Keyboard.dismiss();
     setDoneCount(0);
     const sortedEntries = [...entries].sort((first, second) => first.sequence - second.sequence);
+    const request = { entries: sortedEntries, formatter, onProgress };
     try {
-      await shareEntries(
-        format,
-        { entries: sortedEntries, formatter, onProgress },
-        title,
-        services,
-      );
+      await shareEntries(format, request, title, services, signal);
     } catch {
       if (!signal.aborted) showErrorToast('Could not share');
     }

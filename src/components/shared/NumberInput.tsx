@@ -41,14 +41,13 @@ export function NumberInput(props: Props): ReactElement {
   const isRequired = (field.whenBlank ?? 'block') === 'block';
   const fittedSize = fitFontSize(text, inputWidth / fontScale, TYPOGRAPHY.input.fontSize);
   const blankMark = isRequired && text === '' ? 'needed' : undefined;
+  const spokenUnit = label.endsWith(` ${unit.spokenName}`) ? undefined : unit.spokenName;
   const suffix = [currencySymbol + unit.symbol, field.unitNote].filter(Boolean).join(' ');
 
   return (
     <InputBox
       label={label}
-      aria-label={[label, field.qualifier, field.unitNote, unit.spokenName]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[label, field.qualifier, field.unitNote, spokenUnit].filter(Boolean).join(', ')}
       accessibilityHint={error ?? field.help}
       prefix={unit.prefix}
       suffix={suffix}

@@ -22,7 +22,7 @@ export function getVisibleError(
 function listFieldNames(fields: Field[], unitSystem: UnitSystem): string {
   const names = fields.map((field) => {
     const label = getFieldLabel(field, unitSystem).toLowerCase();
-    return field.qualifier?.startsWith('area') ? `${field.qualifier} ${label}` : label;
+    return field.qualifier ? `${field.qualifier} ${label}` : label;
   });
   if (names.length <= MAXIMUM_LISTED_FIELDS) return joinWithAnd(names);
   const listedCount = MAXIMUM_LISTED_FIELDS - 1;

@@ -42,7 +42,7 @@ describe('calculators with every group open', () => {
       'Applied rate, gallons per square yard',
       'Delivery rate, tons per hour',
       'Roll-down, percent',
-      'Price per ton, per ton',
+      'Price per ton',
     ]);
   });
 
@@ -64,7 +64,7 @@ describe('calculators with every group open', () => {
       'Spread rate, kilograms per square meter',
       'Waste, percent',
       'Tonnes per load, tonnes',
-      'Price per tonne, per tonne',
+      'Price per tonne',
     ]);
   });
 

@@ -102,6 +102,16 @@ describe('Area', () => {
     expectMainResult('522.00 tons');
   });
 
+  test('Undo keeps what was typed after the removal', async () => {
+    await enterThreeAreas('Asphalt', { 'Compacted thickness': '2.5' });
+    await tapControls('Remove Area 2');
+    await enterValues({ 'Count, area 2': '6' });
+
+    await tapControls('Undo');
+
+    expect(['Length, area 2', 'Count, area 3'].map(getFieldText)).toEqual(['180', '6']);
+  });
+
   test('the limit of 50 areas replaces the chip with a message', async () => {
     await openCalculator('Asphalt');
 

@@ -61,14 +61,22 @@ describe('fields', () => {
     expect(getField('Density')).toHaveProp('selectTextOnFocus', Platform.OS === 'ios');
   });
 
-  test('blur when the system hides the keypad', async () => {
+  test('blur when Android hides the keypad, but not for an iOS floating or hardware keyboard', async () => {
     await openCalculator('Asphalt');
 
     await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
     await deliverFocusEvents();
 
-    expect(getFocusedName()).toBeUndefined();
-    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+    expect(getFocusedName()).toBe(Platform.OS === 'android' ? undefined : 'Length, feet');
+  });
+
+  test('Reset returns the focus to the first field while the keypad is open', async () => {
+    await openCalculator('Asphalt');
+    await replaceText('Width', '12');
+
+    await tapControls('Reset');
+
+    expect(getFocusedName()).toBe('Length, feet');
   });
 });
 

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { showToast } from '@/components/shared/toasts';
-import { closeGroup, removeArea } from '@/services/drafts/editDraft';
+import { removeArea, restoreArea } from '@/services/drafts/editAreas';
+import { closeGroup } from '@/services/drafts/editDraft';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
 import type { FormSection } from '@/types/form';
@@ -27,7 +28,7 @@ export function FormSectionHeader({ section }: Props): ReactElement {
     const subject = previousDraft.layout.areaCount === 1 ? 'End width and count' : title;
     showToast(`${subject} removed`, {
       label: 'Undo',
-      onPress: () => updateDraft(() => previousDraft),
+      onPress: () => updateDraft((draft) => restoreArea(draft, previousDraft, areaNumber)),
     });
   }
 

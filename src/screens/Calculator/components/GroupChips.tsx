@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/shared/Chip';
 import { ChipRow } from '@/components/shared/ChipRow';
-import { addTaper, openGroup } from '@/services/drafts/editDraft';
+import { addTaper } from '@/services/drafts/editAreas';
+import { openGroup } from '@/services/drafts/editDraft';
 import type { FieldGroup } from '@/types/form';
 import { useAddArea } from '../hooks/useAddArea';
 import { useDraft, useSession } from '../hooks/useSession';

@@ -1,5 +1,5 @@
 import { getAreaKey } from '@/services/calculators/shared/areas';
-import { addArea } from '@/services/drafts/editDraft';
+import { addArea } from '@/services/drafts/editAreas';
 import { findOpeningFieldKey } from '@/services/drafts/findOpeningFieldKey';
 import { useSession } from './useSession';
 

@@ -7,6 +7,7 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RouteParams } from '@/navigation/routes';
 import { evaluateDraft } from '@/services/drafts/evaluateDraft';
+import { findOpeningFieldKey } from '@/services/drafts/findOpeningFieldKey';
 import { buildReport } from '@/services/reports/buildReport';
 import { formatReportText } from '@/services/reports/formatReportText';
 import { useSession } from './useSession';
@@ -19,7 +20,7 @@ interface CalculatorActions {
 
 export function useCalculatorActions(): CalculatorActions {
   const { draftStore, entryStore, services } = useAppStores();
-  const { module, getDraft, updateDraft } = useSession();
+  const { module, focusStore, getDraft, updateDraft, focusField } = useSession();
   const navigation = useNavigation<NativeStackNavigationProp<RouteParams>>();
   const formatter = useFormatter();
   const copyText = useCopyText();
@@ -29,6 +30,8 @@ export function useCalculatorActions(): CalculatorActions {
     services.playHaptic('light');
     // A second tap keeps the Undo of the first.
     if (!draftStore.getState().resetDraft(module)) return;
+    const openingKey = findOpeningFieldKey(getDraft());
+    if (openingKey && focusStore.getState().focusedKey !== null) focusField(openingKey);
     showToast('Inputs reset', { label: 'Undo', onPress: () => updateDraft(() => previousDraft) });
   }
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { SAVE_FAILED_MESSAGE, showErrorToast } from '@/components/shared/toasts';
 import { useAppStores, useSettings } from '@/hooks/useAppStores';
 import { useOnLeave } from '@/hooks/useOnLeave';
@@ -24,10 +24,14 @@ export function useKeepScreenOn(): void {
   );
 }
 
-/** Android back hides the keypad without blurring the field, which would keep the keypad row. */
+/**
+ * Android back hides the keypad without blurring the field, which would keep the keypad row. iOS
+ * also reports a floating or hardware keyboard as hidden, and must keep its focus.
+ */
 export function useBlurOnKeypadHide(): void {
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
       const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
       return () => subscription.remove();
     }, []),

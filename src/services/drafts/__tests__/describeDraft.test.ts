@@ -1,7 +1,8 @@
 import { buildDraft, typeTexts } from '../../../../test/support/draftBuilder';
 import { SAMPLE_DRAFTS } from '../../../../test/support/sampleDrafts';
 import { describeBlockers, findNextFieldKey, getVisibleError } from '../describeDraft';
-import { addArea, openGroup } from '../editDraft';
+import { addArea } from '../editAreas';
+import { openGroup } from '../editDraft';
 
 const LANE = SAMPLE_DRAFTS.asphalt;
 

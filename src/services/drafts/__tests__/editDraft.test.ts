@@ -1,7 +1,8 @@
 import { getResults, listVisibleFields, typeTexts } from '../../../../test/support/draftBuilder';
 import { SAMPLE_DRAFTS } from '../../../../test/support/sampleDrafts';
 import { describeBlockers, getVisibleError } from '../describeDraft';
-import { addArea, addTaper, closeGroup, openGroup, removeArea } from '../editDraft';
+import { addArea, addTaper, removeArea } from '../editAreas';
+import { closeGroup, openGroup } from '../editDraft';
 
 const LANE = SAMPLE_DRAFTS.asphalt;
 
