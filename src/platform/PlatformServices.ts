@@ -28,5 +28,6 @@ export interface PlatformServices {
   /** The share methods resolve when the user shares or cancels, and reject on a failure. */
   shareText(text: string): Promise<void>;
   shareCsv(fileName: string, content: string): Promise<void>;
-  sharePdf(fileName: string, html: string, page: PageLayout): Promise<void>;
+  /** Opens no share sheet if `signal` aborts while the PDF is being printed. */
+  sharePdf(fileName: string, html: string, page: PageLayout, signal: AbortSignal): Promise<void>;
 }

@@ -26,12 +26,20 @@ export async function shareCsv(fileName: string, content: string): Promise<void>
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-export async function sharePdf(fileName: string, html: string, page: PageLayout): Promise<void> {
+export async function sharePdf(
+  fileName: string,
+  html: string,
+  page: PageLayout,
+  signal: AbortSignal,
+): Promise<void> {
   const { width, height, margin } = page;
-  const file = createExportFile(fileName);
   // iOS reads `margins`. Android ignores it and reads the @page rule in `html`.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   const { uri } = await printToFileAsync({ html, width, height, margins });
-  await new File(uri).move(file);
+  const printedFile = new File(uri);
+  if (signal.aborted) return printedFile.delete();
+
+  const file = createExportFile(fileName);
+  await printedFile.move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

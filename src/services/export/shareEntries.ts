@@ -25,6 +25,7 @@ export async function shareEntries(
   request: ExportRequest,
   title: string,
   services: PlatformServices,
+  signal: AbortSignal,
 ): Promise<void> {
   const now = new Date();
   switch (format) {
@@ -35,7 +36,7 @@ export async function shareEntries(
     case 'pdf': {
       const page = getPageLayout(request.formatter.locale.regionCode);
       const sheet = await exportSheet(request, title, now);
-      return services.sharePdf(createFileName(title, now, 'pdf'), sheet, page);
+      return services.sharePdf(createFileName(title, now, 'pdf'), sheet, page, signal);
     }
   }
 }
