@@ -8,7 +8,7 @@ import { PaletteProvider } from '@/components/shared/PaletteProvider';
 import { ToastHost } from '@/components/shared/ToastHost';
 import { AppStoresContext } from '@/hooks/useAppStores';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import { RecoveryScreen } from '@/screens/Recovery/RecoveryScreen';
 import { createAppStores } from '@/store/createAppStores';
 import { FONT_SOURCES } from '@/theme/fonts';

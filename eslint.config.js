@@ -19,7 +19,7 @@ function forbidImports(files, directories, packagePatterns = []) {
   };
 }
 
-const STORAGE_LAYERS = ['db', 'repositories'];
+const DEVICE_LAYERS = ['platform', 'repositories', 'db'];
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks'];
 
 module.exports = defineConfig([
@@ -35,15 +35,17 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  forbidImports(['index.ts', 'App.tsx', 'src/**'], STORAGE_LAYERS),
-  forbidImports(['src/{components,hooks}/**'], [...STORAGE_LAYERS, 'screens']),
-  forbidImports(['src/{store,theme}/**'], [...STORAGE_LAYERS, ...UI_LAYERS]),
+  forbidImports(['index.ts'], ['db', 'repositories']),
+  forbidImports(['App.tsx', 'src/**'], DEVICE_LAYERS),
+  forbidImports(['src/{components,hooks}/**'], [...DEVICE_LAYERS, 'screens']),
+  forbidImports(['src/store/**'], [...DEVICE_LAYERS, ...UI_LAYERS]),
+  forbidImports(['src/theme/**'], [...DEVICE_LAYERS, 'services', 'store', ...UI_LAYERS]),
   forbidImports(['src/platform/**'], ['db', 'store', ...UI_LAYERS]),
-  forbidImports(['src/{db,repositories}/**'], ['store', ...UI_LAYERS]),
-  forbidImports(['src/services/**'], [...STORAGE_LAYERS, 'store', ...UI_LAYERS], FRAMEWORKS),
+  forbidImports(['src/{db,repositories}/**'], ['platform', 'store', ...UI_LAYERS]),
+  forbidImports(['src/services/**'], [...DEVICE_LAYERS, 'store', ...UI_LAYERS], FRAMEWORKS),
   forbidImports(
     ['src/{types,utils}/**'],
-    [...STORAGE_LAYERS, 'services', 'platform', 'store', ...UI_LAYERS],
+    [...DEVICE_LAYERS, 'services', 'store', ...UI_LAYERS],
     FRAMEWORKS,
   ),
   prettierConfig,

@@ -1,5 +1,6 @@
 import { cleanup } from '@testing-library/react-native/pure';
 import { format } from 'node:util';
+import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
@@ -23,6 +24,8 @@ const consoleErrors: string[] = [];
 
 // A test that expects console.error replaces this implementation with its own.
 beforeEach(() => {
+  // The preset's TextInput mock lacks this native method.
+  TextInput.prototype.setSelection = jest.fn();
   jest.spyOn(console, 'error').mockImplementation((...parts) => {
     consoleErrors.push(format(...parts));
   });

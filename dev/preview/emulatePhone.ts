@@ -37,6 +37,9 @@ export function emulatePhone(fontScale: number): void {
   applyFontScale();
   Dimensions.addEventListener('change', applyFontScale);
   addStyles(PAGE_STYLES);
+  // react-native-web's TextInput lacks the native setSelection method.
+  const { setSelectionRange } = HTMLInputElement.prototype;
+  Object.assign(HTMLInputElement.prototype, { setSelection: setSelectionRange });
   // On a phone, pressing a button does not take the focus from a text field.
   document.addEventListener('mousedown', (event) => {
     if (!(event.target as Element).matches('input, textarea')) event.preventDefault();

@@ -1,4 +1,4 @@
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import type { AppStorage } from '@/types/storage';
 import { NewerDatabaseError } from '@/utils/NewerDatabaseError';
 

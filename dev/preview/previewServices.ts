@@ -1,4 +1,4 @@
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import type { DeviceLocale } from '@/types/locale';
 import { getCurrencySymbol } from '@/utils/currency';
 import appConfig from '../../app.json';

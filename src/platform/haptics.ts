@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
-import type { HapticEffect } from './PlatformServices';
+import type { HapticEffect } from '@/types/platform';
 
 /** On Android only performAndroidHapticsAsync works without the VIBRATE permission. */
 export function playHaptic(effect: HapticEffect): void {

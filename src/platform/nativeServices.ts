@@ -11,7 +11,7 @@ import { openSqliteStorage } from '@/repositories/openSqliteStorage';
 import type { AppStorage } from '@/types/storage';
 import { getDeviceLocale } from './deviceLocale';
 import { playHaptic } from './haptics';
-import type { PlatformServices } from './PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import { shareCsv, sharePdf, shareText } from './sharing';
 
 const DATABASE_NAME = 'roadbed.db';

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { PageLayout } from './PlatformServices';
+import type { PageLayout } from '@/types/platform';
 
 /**
  * Returns a file in an emptied export directory. The previous export is deleted only now, because

@@ -25,7 +25,7 @@ function createLikePattern(searchText: string): string {
   return `%${normalizedText.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** Statements are prepared once, because Drizzle's Expo driver never finalizes one. */
+/** The history statements are prepared once, because Drizzle's Expo driver never finalizes one. */
 export function createHistoryRepository(database: Database): HistoryStore {
   function prepareList(filter?: SQL): { all(values: Record<string, unknown>): EntryRow[] } {
     return database

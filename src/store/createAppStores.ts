@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import type { DeviceLocale } from '@/types/locale';
 import type { AppStorage, HistoryStore } from '@/types/storage';
 import { createDraftStore, type DraftState } from './draftStore';

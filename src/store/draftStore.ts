@@ -19,7 +19,13 @@ export function createDraftStore(getDefaults: () => DraftDefaults): StoreApi<Dra
   const editedModules = new Set<ModuleId>();
   const createDefaultDraft = (module: ModuleId): Draft => createDraft(module, getDefaults());
 
-  return createStore<DraftState>((set, get) => ({
+  function applyDefaults(module: ModuleId): void {
+    store.setState(({ drafts }) => ({
+      drafts: { ...drafts, [module]: createDefaultDraft(module) },
+    }));
+  }
+
+  const store = createStore<DraftState>((set, get) => ({
     drafts: {
       asphalt: createDefaultDraft('asphalt'),
       base: createDefaultDraft('base'),
@@ -34,14 +40,16 @@ export function createDraftStore(getDefaults: () => DraftDefaults): StoreApi<Dra
     },
 
     resetDraft: (module) => {
-      set(({ drafts }) => ({ drafts: { ...drafts, [module]: createDefaultDraft(module) } }));
-      return editedModules.delete(module);
+      const isEdited = editedModules.delete(module);
+      if (isEdited) applyDefaults(module);
+      return isEdited;
     },
 
     loadCalculation: (calculation) =>
       get().updateDraft(calculation.module, () => restoreDraft(calculation, getDefaults())),
 
     refreshUneditedDrafts: () =>
-      MODULE_IDS.filter((module) => !editedModules.has(module)).forEach(get().resetDraft),
+      MODULE_IDS.filter((module) => !editedModules.has(module)).forEach(applyDefaults),
   }));
+  return store;
 }

@@ -5,7 +5,7 @@ import { parseEntry } from '@/services/history/parseEntry';
 import type { Calculation, Inputs, ModuleId } from '@/types/calculation';
 import type { DeviceLocale } from '@/types/locale';
 import type { CalcEntry, EntryRow, HistoryStore } from '@/types/storage';
-import { attempt } from '@/utils/attempt';
+import { tryOperation } from '@/utils/tryOperation';
 import { createFormatter } from '@/utils/formatter';
 import type { DraftState } from './draftStore';
 import type { SettingsState } from './settingsStore';
@@ -75,7 +75,7 @@ export function createEntryStore(dependencies: Dependencies): StoreApi<EntryStat
     const incrementRevision = (): void => set(({ revision }) => ({ revision: revision + 1 }));
 
     function commitWrite(write: (history: HistoryStore) => void): boolean {
-      const { succeeded } = attempt(() => write(getHistory()));
+      const { succeeded } = tryOperation(() => write(getHistory()));
       if (succeeded) incrementRevision();
       return succeeded;
     }
@@ -84,7 +84,7 @@ export function createEntryStore(dependencies: Dependencies): StoreApi<EntryStat
       revision: 0,
 
       saveDraft: (module, trigger) => {
-        const result = attempt((): SaveOutcome => {
+        const result = tryOperation((): SaveOutcome => {
           const { calculation } = evaluateDraft(draftStore.getState().drafts[module]);
           return calculation ? saveCalculation(calculation, trigger) : { status: 'noResult' };
         });
@@ -98,7 +98,7 @@ export function createEntryStore(dependencies: Dependencies): StoreApi<EntryStat
         draftStore.getState().loadCalculation(entry);
         settingsStore.getState().showUnitSystem(entry.unitSystem);
         // At the limit, the save above can trim this entry. It is then saved again on leaving.
-        const lookup = attempt(() => getHistory().findEntry(entry.id));
+        const lookup = tryOperation(() => getHistory().findEntry(entry.id));
         if (lookup.succeeded && lookup.value) lastSavedByModule.set(entry.module, entry);
         return true;
       },

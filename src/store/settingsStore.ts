@@ -3,7 +3,7 @@ import { BUILT_IN_PRESETS, DEFAULT_ASPHALT_DENSITY_PCF } from '@/services/preset
 import type { DeviceLocale, UnitSystem } from '@/types/locale';
 import type { MaterialPreset, Settings } from '@/types/settings';
 import type { AppStorage } from '@/types/storage';
-import { attempt } from '@/utils/attempt';
+import { tryOperation } from '@/utils/tryOperation';
 
 /** Each write returns false, and leaves the state unchanged, when storage fails. */
 export interface SettingsState {
@@ -46,7 +46,7 @@ export function createSettingsStore(
     }
 
     function commitWrites(writes: (storage: AppStorage) => void): boolean {
-      const result = attempt(() => {
+      const result = tryOperation(() => {
         const storage = getStorage();
         storage.runInTransaction(() => writes(storage));
         return readStoredState(storage);

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import type { AppStorage } from '@/types/storage';
 import { NewerDatabaseError } from '@/utils/NewerDatabaseError';
 

@@ -1,5 +1,3 @@
-import { convertDigitsToAscii } from './normalizeNumberText';
-
 const templates = new Map<string, string>();
 
 /** Returns zero in `currencyCode` as `languageTag` writes it, such as "$0" or "0 €". */
@@ -13,7 +11,7 @@ export function getCurrencyTemplate(currencyCode: string, languageTag: string): 
       minimumFractionDigits: 0,
       maximumFractionDigits: 0,
     });
-    template = convertDigitsToAscii(format.format(0));
+    template = format.format(0).replace(/\p{Nd}/u, '0');
     templates.set(cacheKey, template);
   }
   return template;

@@ -1,6 +1,6 @@
 const BATCH_SIZE = 50;
 
-export function waitForNextTask(): Promise<void> {
+function waitForNextTask(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

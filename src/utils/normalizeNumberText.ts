@@ -3,7 +3,7 @@ import type { DecimalMark } from '@/types/locale';
 /** The code point of zero in Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
 
-export function convertDigitsToAscii(text: string): string {
+function convertDigitsToAscii(text: string): string {
   return text.replace(/[^ -~]/g, (character) => {
     const codePoint = character.charCodeAt(0);
     const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);

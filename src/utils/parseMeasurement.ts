@@ -47,23 +47,23 @@ const DIMENSION_NAMES: Record<Dimension, string> = {
 
 const NOT_A_NUMBER_MESSAGE = 'That is not a number';
 
-function accept(typedMagnitude: number, unit: Unit): ParseResult {
+function createValidResult(typedMagnitude: number, unit: Unit): ParseResult {
   return { status: 'valid', value: typedMagnitude * unit.siFactor, typedMagnitude };
 }
 
-function reject(message: string, isIncomplete = false): ParseResult {
+function createInvalidResult(message: string, isIncomplete = false): ParseResult {
   return { status: 'invalid', message, isIncomplete };
 }
 
 function rejectMalformedNumber(text: string): ParseResult {
   const isIncomplete = INCOMPLETE_FORMS.some((form) => form.test(text));
-  return reject(NOT_A_NUMBER_MESSAGE, isIncomplete);
+  return createInvalidResult(NOT_A_NUMBER_MESSAGE, isIncomplete);
 }
 
-function rejectOtherDimension(unitName: string, typedUnit: Unit, fieldUnit: Unit): ParseResult {
+function createDimensionError(unitName: string, typedUnit: Unit, fieldUnit: Unit): ParseResult {
   const typedName = DIMENSION_NAMES[typedUnit.dimension];
   const expectedName = DIMENSION_NAMES[fieldUnit.dimension];
-  return reject(`“${unitName}” is ${typedName}, but this field takes ${expectedName}`);
+  return createInvalidResult(`“${unitName}” is ${typedName}, but this field takes ${expectedName}`);
 }
 
 function parseStation(match: RegExpExecArray, unitSystem: UnitSystem): ParseResult {
@@ -72,21 +72,23 @@ function parseStation(match: RegExpExecArray, unitSystem: UnitSystem): ParseResu
   if (offset.length !== digitCount) {
     const example = unitSystem === 'imperial' ? '12+38' : '2+340';
     const message = `A station has ${digitCount} digits after the +, as in ${example}`;
-    return reject(message, offset.length < digitCount);
+    return createInvalidResult(message, offset.length < digitCount);
   }
   const distance = Number(`${stationNumber}${offset}${fractionPart.replace(',', '.')}`);
-  return accept(distance, getUnit('station', unitSystem));
+  return createValidResult(distance, getUnit('station', unitSystem));
 }
 
 function parseFeetAndInches(match: RegExpExecArray, fieldUnit: Unit): ParseResult {
-  if (fieldUnit.dimension !== 'length') return rejectOtherDimension('ft', UNITS.foot, fieldUnit);
+  if (fieldUnit.dimension !== 'length') return createDimensionError('ft', UNITS.foot, fieldUnit);
   const [, feetText = '', inchText = ''] = match;
   const feet = parseDecimal(feetText);
   const inches = parseDecimal(inchText) ?? parseFraction(inchText);
-  if (feet === undefined || inches === undefined) return reject(NOT_A_NUMBER_MESSAGE, true);
+  if (feet === undefined || inches === undefined)
+    return createInvalidResult(NOT_A_NUMBER_MESSAGE, true);
   // Three digits after the mark indicate Swiss grouping (1'000), not inches.
-  if (inches >= 12 || /^\d{3}/.test(inchText)) return reject('Inches after feet must be under 12');
-  return accept(feet + inches / 12, UNITS.foot);
+  if (inches >= 12 || /^\d{3}/.test(inchText))
+    return createInvalidResult('Inches after feet must be under 12');
+  return createValidResult(feet + inches / 12, UNITS.foot);
 }
 
 function parseAmountAndUnit(text: string, fieldUnit: Unit): ParseResult {
@@ -94,14 +96,15 @@ function parseAmountAndUnit(text: string, fieldUnit: Unit): ParseResult {
   const unit = unitName === undefined ? fieldUnit : findUnit(unitName, fieldUnit.dimension);
   if (!unit) return rejectMalformedNumber(text);
   if (unit.dimension !== fieldUnit.dimension) {
-    return rejectOtherDimension(unitName ?? '', unit, fieldUnit);
+    return createDimensionError(unitName ?? '', unit, fieldUnit);
   }
 
   // In a ratio, 1/4 can mean either 1:4 or 1:0.25.
   const fraction = unit.dimension === 'ratio' ? undefined : parseFraction(amountText);
   const amount = parseDecimal(amountText) ?? fraction;
-  if (amount !== undefined) return accept(amount, unit);
-  if (/^\d+\/\d+$/.test(amountText)) return reject('Write that as a decimal, or like 1 1/2', true);
+  if (amount !== undefined) return createValidResult(amount, unit);
+  if (/^\d+\/\d+$/.test(amountText))
+    return createInvalidResult('Write that as a decimal, or like 1 1/2', true);
   return rejectMalformedNumber(text);
 }
 
@@ -109,7 +112,8 @@ function parseUnsigned(text: string, quantity: Quantity, unitSystem: UnitSystem)
   const fieldUnit = getUnit(quantity, unitSystem);
   const station = STATION.exec(text);
   if (station && quantity === 'station') return parseStation(station, unitSystem);
-  if (station && quantity === 'length') return reject('That is a station, not a length');
+  if (station && quantity === 'length')
+    return createInvalidResult('That is a station, not a length');
   const feetAndInches = FEET_AND_INCHES.exec(text);
   if (feetAndInches) return parseFeetAndInches(feetAndInches, fieldUnit);
   return parseAmountAndUnit(text, fieldUnit);
@@ -132,7 +136,8 @@ export function parseMeasurement(
   locale: DeviceLocale,
 ): ParseResult {
   const trimmedText = rawText.trim();
-  if (trimmedText.length > MAXIMUM_TEXT_LENGTH) return reject('That is too long to be a number');
+  if (trimmedText.length > MAXIMUM_TEXT_LENGTH)
+    return createInvalidResult('That is too long to be a number');
   const normalizedText = normalizeNumberText(trimmedText, locale.decimalMark);
   if (normalizedText === '') return { status: 'blank' };
 

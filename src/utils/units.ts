@@ -2,7 +2,7 @@ import type { Dimension, Unit } from '@/types/units';
 
 export const FOOT = 0.3048;
 export const INCH = 0.0254;
-export const MINUTE = 60;
+const MINUTE = 60;
 export const HOUR = 3600;
 const YARD = 3 * FOOT;
 const MILE = 5280 * FOOT;

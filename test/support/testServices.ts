@@ -1,4 +1,4 @@
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import { openSqliteStorage } from '@/repositories/openSqliteStorage';
 import { US_LOCALE } from './locales';
 import { openTestDatabase } from './sqlite';

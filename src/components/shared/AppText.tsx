@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { type TextVariant, TYPOGRAPHY } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 import { createThemedStyles } from '@/theme/usePalette';
-import { useFontScaleLimit } from './PinnedTextScale';
+import { useFontScaleLimit } from './FontScaleLimit';
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -14,7 +14,8 @@ export const RevealChipContext = createContext<((event: LayoutChangeEvent) => vo
 
 /** A chip that ends beyond this is out of view on the narrowest phone. */
 const VISIBLE_WIDTH = 300;
-const CHEVRON_SIZE = 20;
+/** The chevron's target is its own width plus the faded strip beside it. */
+const FADE_WIDTH = 16;
 
 interface Props extends PropsWithChildren {
   /** What the row lies on. The chips scroll through its padding to its edge. */
@@ -51,7 +52,7 @@ export function ChipRow({ surface, children }: Props): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
-        scrollEventThrottle={100}
+        scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => updateMetrics({ rowWidth: nativeEvent.layout.width })}
         onContentSizeChange={(contentWidth) => updateMetrics({ contentWidth })}
         onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.x })}
@@ -63,11 +64,11 @@ export function ChipRow({ surface, children }: Props): ReactElement {
         <Touchable
           role="button"
           aria-label="Show more"
-          hitSlop={{ left: TOUCH_TARGET - CHEVRON_SIZE }}
+          hitSlop={{ left: FADE_WIDTH }}
           onPress={scrollForward}
-          style={[styles.chevron, { backgroundColor, boxShadow: `-4px 0 4px ${backgroundColor}` }]}
+          style={[styles.chevron, { backgroundColor, boxShadow: `-8px 0 8px ${backgroundColor}` }]}
         >
-          <Icon name="chevron-right" color="secondaryText" size={CHEVRON_SIZE} />
+          <Icon name="chevron-right" color="secondaryText" />
         </Touchable>
       )}
     </View>
@@ -81,6 +82,8 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     bottom: 0,
+    width: TOUCH_TARGET - FADE_WIDTH,
+    alignItems: 'center',
     justifyContent: 'center',
   },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
-import { PinnedTextScale } from './PinnedTextScale';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -14,12 +14,15 @@ interface Props extends PropsWithChildren {
   actions: ReactElement;
   /** Called by Android back. */
   onClose: () => void;
+  /** Android shows no keyboard for an input that takes the focus before this is called. */
+  onShow?: () => void;
   /** True when the content is a list that scrolls itself. */
   hasOwnScroll?: boolean;
 }
 
 /** A card over the screen, low enough to reach with a thumb. It is open while it is mounted. */
-export function Dialog({ title, actions, onClose, hasOwnScroll, children }: Props): ReactElement {
+export function Dialog(props: Props): ReactElement {
+  const { title, actions, onClose, onShow, hasOwnScroll, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
@@ -29,6 +32,7 @@ export function Dialog({ title, actions, onClose, hasOwnScroll, children }: Prop
       statusBarTranslucent
       navigationBarTranslucent
       animationType={animationType}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -38,23 +42,25 @@ export function Dialog({ title, actions, onClose, hasOwnScroll, children }: Prop
       >
         <View style={[styles.frame, { marginTop: top, marginBottom: bottom }]}>
           <View style={styles.card}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {hasOwnScroll ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            <PinnedTextScale>
+            <FontScaleLimit isLifted>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {hasOwnScroll ? (
+                children
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  style={styles.scroll}
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              )}
+            </FontScaleLimit>
+            <FontScaleLimit>
               <View style={styles.actions}>{actions}</View>
-            </PinnedTextScale>
+            </FontScaleLimit>
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,15 +1,22 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { useTextSelection } from '@/hooks/useTextSelection';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/theme/metrics';
 import { createThemedStyles, usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
 
+export type TextEdit = (text: string, isAllSelected: boolean) => string;
+
 export interface InputBoxHandle {
   focus(): void;
+  /** Changes the text as a keystroke does, and puts the caret at its end. */
+  editText(edit: TextEdit): void;
 }
 
 export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
+  value: string;
+  onChangeText: (text: string) => void;
   prefix?: string;
   suffix?: string;
   /** A line under the text, such as the station that it reads as. */
@@ -28,9 +35,19 @@ export function InputBox(props: InputBoxProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
-  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+  const selection = useTextSelection(inputRef, inputProps.value);
+
+  useImperativeHandle(ref, () => ({
+    focus: focusInput,
+    editText: (edit) => {
+      inputProps.onChangeText(edit(inputProps.value, selection.isAllSelected()));
+      selection.moveCaretToEnd();
+    },
+  }));
 
   function changeFocus(isNowFocused: boolean): void {
+    // iOS does not apply selectTextOnFocus to autoFocus.
+    if (isNowFocused && inputProps.selectTextOnFocus) selection.selectAll();
     setFocused(isNowFocused);
     onFocusChange?.(isNowFocused);
   }
@@ -38,6 +55,9 @@ export function InputBox(props: InputBoxProps): ReactElement {
   // While selectTextOnFocus is set, Android also selects all at a focused input's next layout
   // (ReactEditText.onLayout), so the second digit typed would replace the first.
   const isReselectionPossible = Platform.OS === 'android' && isFocused;
+  // TalkBack omits the label of an input that has text or a placeholder, but reads its hint.
+  const accessibleName = inputProps['aria-label'] ?? label;
+  const hintParts = [Platform.OS === 'android' && accessibleName, inputProps.accessibilityHint];
   const isError = mark === 'error';
   const focusColor = isFocused ? 'accent' : 'secondaryText';
   return (
@@ -62,12 +82,14 @@ export function InputBox(props: InputBoxProps): ReactElement {
           </AppText>
         )}
         <TextInput
-          aria-label={label}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
           {...inputProps}
           ref={inputRef}
+          aria-label={accessibleName}
+          accessibilityHint={hintParts.filter(Boolean).join('. ')}
+          onSelectionChange={selection.trackSelection}
           selectTextOnFocus={inputProps.selectTextOnFocus && !isReselectionPossible}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}

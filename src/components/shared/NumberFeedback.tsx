@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppStores } from '@/hooks/useAppStores';
-import { useSettledEffect } from '@/hooks/useSettledEffect';
+import { useSettledValue } from '@/hooks/useSettledValue';
 import { createTypedField } from '@/services/drafts/fieldDrafts';
 import { findFieldHint } from '@/services/drafts/validateField';
 import { layout } from '@/theme/layout';
@@ -28,12 +28,10 @@ function formatReading(field: Field, { text, unitSystem }: TypedFieldDraft): str
 export function NumberFeedback({ field, fieldDraft, error, onChange }: Props): ReactElement | null {
   const { locale } = useAppStores();
   // The hint waits for a pause, so that it does not flash at "14" on the way to "145".
-  const [settledHint, setSettledHint] = useState('');
-  const hint = findFieldHint(field, fieldDraft);
-  useSettledEffect(hint ?? (settledHint === '' ? undefined : ''), setSettledHint);
+  const hint = useSettledValue(findFieldHint(field, fieldDraft));
 
   if (error === undefined) {
-    return hint === settledHint ? <InlineMessage kind="warning" message={hint} /> : null;
+    return hint === undefined ? null : <InlineMessage kind="warning" message={hint} />;
   }
   const readings =
     fieldDraft?.source === 'typed' && fieldDraft.parsed.status === 'ambiguous'

@@ -13,7 +13,7 @@ import { InputBox, type InputBoxProps } from './InputBox';
 
 const MINIMUM_FONT_SIZE = 12;
 
-interface Props extends Omit<InputBoxProps, 'label' | 'onChange'> {
+interface Props extends Omit<InputBoxProps, 'label' | 'value' | 'onChange' | 'onChangeText'> {
   field: Field;
   fieldDraft: FieldDraft | undefined;
   formatter: Formatter;

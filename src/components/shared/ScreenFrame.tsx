@@ -7,7 +7,7 @@ import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { PinnedTextScale } from './PinnedTextScale';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -23,7 +23,7 @@ export function ScreenFrame(props: Props): ReactElement {
   const { isNarrow } = useScreenSize();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
-      <PinnedTextScale>
+      <FontScaleLimit>
         <View style={[layout.column, layout.row, styles.header]}>
           {leadingAction ?? (
             <ActionButton
@@ -39,7 +39,7 @@ export function ScreenFrame(props: Props): ReactElement {
           </AppText>
           {trailingActions}
         </View>
-      </PinnedTextScale>
+      </FontScaleLimit>
       {children}
     </SafeAreaView>
   );

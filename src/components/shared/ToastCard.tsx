@@ -5,7 +5,7 @@ import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { PinnedTextScale } from './PinnedTextScale';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Touchable } from './Touchable';
 
 export interface ToastAction {
@@ -23,7 +23,7 @@ export function ToastCard({ message, isError, action }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={layout.column}>
-      <PinnedTextScale>
+      <FontScaleLimit>
         <View style={[layout.row, styles.toast]}>
           {isError && <Icon name="alert-circle-outline" color="toastError" />}
           <AppText color="onFooter" style={styles.message}>
@@ -42,7 +42,7 @@ export function ToastCard({ message, isError, action }: Props): ReactElement {
             </Touchable>
           )}
         </View>
-      </PinnedTextScale>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -12,12 +12,5 @@ export function ToastHost(): ReactElement {
   // Both the footer and the keypad include the bottom inset, which counts once.
   const footerContentHeight = Math.max(useFooterHeight() - bottom, 0);
   const offset = Math.max(keyboardHeight, bottom) + footerContentHeight + SPACING.md;
-  return (
-    <Toaster
-      position="bottom-center"
-      offset={offset}
-      swipeToDismissDirection="left"
-      fullWindowOverlay={false}
-    />
-  );
+  return <Toaster position="bottom-center" offset={offset} fullWindowOverlay={false} />;
 }

@@ -1,17 +1,11 @@
 import { createContext, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import type { InputBoxHandle, TextEdit } from '@/components/shared/InputBox';
 import { findNextFieldKey } from '@/services/drafts/describeDraft';
 import type { ModuleId } from '@/types/calculation';
 import type { Draft } from '@/types/draft';
 import type { AppStores } from '@/store/createAppStores';
-
-/** What the keypad row can do to a mounted field. */
-export interface FieldHandle {
-  focus(): void;
-  /** Replaces the text and puts the caret at its end. */
-  editText(edit: (text: string) => string): void;
-}
 
 export interface FocusState {
   focusedKey: string | null;
@@ -26,12 +20,12 @@ export interface CalculatorSession {
   getDraft(): Draft;
   updateDraft(edit: (draft: Draft) => Draft): void;
   /** Returns the function that unregisters the field. */
-  registerField(key: string, handle: RefObject<FieldHandle | null>): () => void;
+  registerField(key: string, handle: RefObject<InputBoxHandle | null>): () => void;
   reportFocus(key: string, isFocused: boolean): void;
   focusField(key: string): void;
   /** Moves to the next blank field, or closes the keypad when there is none. */
   advanceFocus(): void;
-  editFocusedText(edit: (text: string) => string): void;
+  editFocusedText(edit: TextEdit): void;
 }
 
 export const CalculatorSessionContext = createContext<CalculatorSession | null>(null);
@@ -40,7 +34,7 @@ export function createCalculatorSession(
   module: ModuleId,
   { draftStore }: AppStores,
 ): CalculatorSession {
-  const handles = new Map<string, RefObject<FieldHandle | null>>();
+  const handles = new Map<string, RefObject<InputBoxHandle | null>>();
   const focusStore = createStore<FocusState>(() => ({ focusedKey: null, pendingKey: null }));
   const getDraft = (): Draft => draftStore.getState().drafts[module];
   const getFocusedKey = (): string => focusStore.getState().focusedKey ?? '';

@@ -1,3 +1,4 @@
+import type { TextEdit } from '@/components/shared/InputBox';
 import type { Field } from '@/types/form';
 import type { UnitSystem } from '@/types/locale';
 
@@ -5,15 +6,16 @@ import type { UnitSystem } from '@/types/locale';
 export interface KeypadKey {
   label: string;
   accessibleName: string;
-  editText: (text: string) => string;
+  editText: TextEdit;
 }
 
-/** A fraction typed after the inch mark belongs before it: 6″ then ½ is 6½″. */
+/** A fraction replaces selected text, as a digit does, and goes before an inch mark: 6½″. */
 function defineFractionKey(fraction: string, accessibleName: string): KeypadKey {
   return {
     label: fraction,
     accessibleName,
-    editText: (text) => text.replace(/″?$/, `${fraction}$&`),
+    editText: (text, isAllSelected) =>
+      isAllSelected ? fraction : text.replace(/″?$/, `${fraction}$&`),
   };
 }
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { EntryRow, HistoryFilter, HistoryStore } from '@/types/storage';
-import { attempt } from '@/utils/attempt';
+import { tryOperation } from '@/utils/tryOperation';
 
 const PAGE_SIZE = 30;
 
@@ -25,7 +25,9 @@ export function createHistoryListStore(getHistory: () => HistoryStore): StoreApi
   const store = createStore<HistoryListState>((set, get) => {
     function readRows(filter: HistoryFilter, keptRows: EntryRow[], limit: number): void {
       const beforeSequence = keptRows.at(-1)?.sequence;
-      const result = attempt(() => getHistory().listEntries({ ...filter, limit, beforeSequence }));
+      const result = tryOperation(() =>
+        getHistory().listEntries({ ...filter, limit, beforeSequence }),
+      );
       if (!result.succeeded) return set({ filter, hasFailed: true });
       const rows = [...keptRows, ...result.value];
       set({ filter, rows, hasMore: result.value.length === limit, hasFailed: false });
@@ -46,7 +48,7 @@ export function createHistoryListStore(getHistory: () => HistoryStore): StoreApi
       },
 
       reloadRows: () => {
-        const count = attempt(() => getHistory().countEntries());
+        const count = tryOperation(() => getHistory().countEntries());
         if (!count.succeeded) return set({ hasFailed: true });
         set({ entryCount: count.value });
         readRows(get().filter, [], Math.max(get().rows.length, PAGE_SIZE));

@@ -1,4 +1,4 @@
-import type { Calculation, Inputs, ModuleId, Outputs } from '@/types/calculation';
+import type { Calculation, Inputs, Outputs } from '@/types/calculation';
 import type { Choices, Draft, FormLayout } from '@/types/draft';
 import type { Drawing } from '@/types/drawing';
 import type { FieldError, FieldGroup, FormSection } from '@/types/form';
@@ -48,7 +48,6 @@ export interface CalculatorReport<I extends Inputs = Inputs, O extends Outputs =
  * calculator can declare its own input and output types.
  */
 export interface Calculator<I extends Inputs = Inputs, O extends Outputs = Outputs> {
-  id: ModuleId;
   title: string;
   /** The choices and outputs without which a stored entry is unreadable. */
   requiredChoiceKeys: string[];

@@ -14,7 +14,7 @@ export interface Form {
   stationedField?: Field;
 }
 
-function toSection(group: FieldGroup): FormSection {
+function createGroupSection(group: FieldGroup): FormSection {
   return { ...group, isGroup: true };
 }
 
@@ -23,7 +23,7 @@ function insertStations(sections: FormSection[], stationedField: Field): FormSec
   return sections.flatMap((section) => {
     if (!section.fields.includes(stationedField)) return section;
     const fields = section.fields.filter((field) => field !== stationedField);
-    return [toSection(STATIONS_GROUP), { ...section, fields }];
+    return [createGroupSection(STATIONS_GROUP), { ...section, fields }];
   });
 }
 
@@ -31,7 +31,7 @@ export function buildForm(module: ModuleId, layout: FormLayout): Form {
   const { form } = CALCULATORS[module];
   const isOpen = (group: FieldGroup): boolean => layout.openGroupIds.includes(group.id);
   const groups = form.getGroups(layout);
-  const sections = [...form.getSections(layout), ...groups.filter(isOpen).map(toSection)];
+  const sections = [...form.getSections(layout), ...groups.filter(isOpen).map(createGroupSection)];
   const closedGroups = groups.filter((group) => !isOpen(group));
 
   const lengthField = listFields(sections).find((field) => field.key === form.lengthKey);

@@ -29,7 +29,7 @@ function listFieldNames(fields: Field[], unitSystem: UnitSystem): string {
   return joinWithAnd([...names.slice(0, listedCount), `${names.length - listedCount} more`]);
 }
 
-/** Says what stands between the draft and a result, as in "Check length, enter depth". */
+/** Lists the invalid and the missing fields, as in "Check length, enter depth". */
 export function describeBlockers(
   draft: Draft,
   focusedKey: string | null,

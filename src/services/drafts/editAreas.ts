@@ -5,8 +5,8 @@ import {
 } from '@/services/calculators/shared/areas';
 import { STATIONS_GROUP } from '@/services/calculators/shared/fields';
 import type { Draft, FieldDraft } from '@/types/draft';
-import { closeGroup, openGroup, updateLayout } from './editDraft';
-import { fillFields } from './fieldDrafts';
+import { closeGroup, openGroup } from './editDraft';
+import { fillFields, updateLayout } from './fieldDrafts';
 
 /** One area's fields, in the order of AREA_FIELD_KEYS. */
 type AreaDraft = (FieldDraft | undefined)[];

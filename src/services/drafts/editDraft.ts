@@ -1,14 +1,10 @@
 import { CALCULATORS } from '@/services/calculators';
 import type { DraftStart } from '@/services/calculators/types';
-import type { Draft, FieldDraft, FormLayout } from '@/types/draft';
-import { fillFields, setChoices } from './fieldDrafts';
+import type { Draft, FieldDraft } from '@/types/draft';
+import { fillFields, setChoices, updateLayout } from './fieldDrafts';
 
 function fillDependentFields(draft: Draft, editedKey: string): Draft {
   return CALCULATORS[draft.module].form.fillDependentFields?.(draft, editedKey) ?? draft;
-}
-
-export function updateLayout(draft: Draft, changes: Partial<FormLayout>): Draft {
-  return { ...draft, layout: { ...draft.layout, ...changes } };
 }
 
 export function setField(draft: Draft, key: string, fieldDraft: FieldDraft): Draft {

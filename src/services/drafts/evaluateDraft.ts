@@ -36,7 +36,7 @@ function getStoredInputs(inputs: Inputs): Inputs {
   return Object.fromEntries(Object.entries(inputs).filter(([key]) => isStored(key)));
 }
 
-function evaluate(draft: Draft): Evaluation {
+function computeEvaluation(draft: Draft): Evaluation {
   const { module, layout } = draft;
   const calculator = CALCULATORS[module];
   const { sections, stationedField } = buildForm(module, layout);
@@ -79,4 +79,4 @@ function evaluate(draft: Draft): Evaluation {
 }
 
 /** Validates and calculates a draft. Every subscriber to one draft shares one evaluation. */
-export const evaluateDraft = memoizeByReference(evaluate);
+export const evaluateDraft = memoizeByReference(computeEvaluation);

@@ -1,4 +1,4 @@
-import type { Choices, Draft, FieldDraft, TypedFieldDraft } from '@/types/draft';
+import type { Choices, Draft, FieldDraft, FormLayout, TypedFieldDraft } from '@/types/draft';
 import type { Field } from '@/types/form';
 import type { DeviceLocale, UnitSystem } from '@/types/locale';
 import type { Formatter } from '@/utils/formatter';
@@ -42,6 +42,11 @@ export function isFieldBlank(fieldDraft: FieldDraft | undefined): boolean {
   return !fieldDraft || (fieldDraft.source === 'typed' && fieldDraft.parsed.status === 'blank');
 }
 
+/** Returns true for text that the user entered, which no derived value may overwrite. */
+export function isFieldTyped(fieldDraft: FieldDraft | undefined): boolean {
+  return fieldDraft?.source === 'typed' && !isFieldBlank(fieldDraft);
+}
+
 /** Returns the typed text, or the converted value while the field shows another unit. */
 export function getFieldText(
   field: Field,
@@ -68,9 +73,10 @@ export function fillFields(draft: Draft, values: Record<string, number | undefin
   return { ...draft, fields };
 }
 
+export function updateLayout(draft: Draft, changes: Partial<FormLayout>): Draft {
+  return { ...draft, layout: { ...draft.layout, ...changes } };
+}
+
 export function setChoices(draft: Draft, choices: Choices): Draft {
-  return {
-    ...draft,
-    layout: { ...draft.layout, choices: { ...draft.layout.choices, ...choices } },
-  };
+  return updateLayout(draft, { choices: { ...draft.layout.choices, ...choices } });
 }

@@ -1,14 +1,13 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
 import { CALCULATORS } from '@/services/calculators';
 import { buildReport } from '@/services/reports/buildReport';
-import { listStakes } from '@/services/reports/formatReportText';
+import { createStakeRow, listStakes } from '@/services/reports/formatReportText';
 import type { DecimalMark } from '@/types/locale';
 import type { Figure, ReportRow } from '@/types/report';
 import type { CalcEntry } from '@/types/storage';
 import { formatSortableTime } from '@/utils/dates';
 import type { Formatter } from '@/utils/formatter';
 import { mapInBatches } from '@/utils/mapInBatches';
-import { joinFigure } from '@/utils/text';
 import type { ExportRequest } from './types';
 
 type Cell = string | number | undefined;
@@ -45,21 +44,18 @@ function listRecords(entry: CalcEntry, formatter: Formatter): Cell[][] {
   const { inputRows, resultRows, stakeTable } = buildReport(entry, formatter);
   const time = formatSortableTime(new Date(entry.createdAt));
   const entryCells = [entry.id, time, CALCULATORS[entry.module].title, entry.note];
-  const stakeRows = listStakes(stakeTable).map(({ distance, elevation }) => ({
-    label: `Stake at ${joinFigure(distance)}`,
-    figure: elevation,
-  }));
+  const stakeRows = listStakes(stakeTable).map(createStakeRow);
 
   // An alternate gets its own name, so that summing by name never adds unlike units.
-  const toRecords = (kind: string, { label, figure, alternate }: ReportRow): Cell[][] => {
+  const createRowRecords = (kind: string, { label, figure, alternate }: ReportRow): Cell[][] => {
     const records = [[...entryCells, kind, label, ...getFigureCells(figure)]];
     if (!alternate) return records;
     const name = `${label} (${alternate.unit || 'unrounded'})`;
     return [...records, [...entryCells, kind, name, ...getFigureCells(alternate)]];
   };
   return [
-    ...inputRows.flatMap((row) => toRecords('Input', row)),
-    ...[...resultRows, ...stakeRows].flatMap((row) => toRecords('Result', row)),
+    ...inputRows.flatMap((row) => createRowRecords('Input', row)),
+    ...[...resultRows, ...stakeRows].flatMap((row) => createRowRecords('Result', row)),
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { PageLayout } from '@/platform/PlatformServices';
+import type { PageLayout } from '@/types/platform';
 import { CALCULATORS } from '@/services/calculators';
 import { listUsedFormulas } from '@/services/reference';
 import type { FormulaEntry } from '@/services/reference/types';
@@ -71,11 +71,11 @@ function renderEntry(entry: CalcEntry, entryNumber: number, formatter: Formatter
     <div class="heading">
       <div>
         <h2>${entryNumber}. ${report.title}</h2>
-        <p class="quiet">${formatDate(savedAt, locale)}, ${formatTime(savedAt, locale)}</p>
+        <p class="secondary">${formatDate(savedAt, locale)}, ${formatTime(savedAt, locale)}</p>
       </div>
       <div>
         <p class="headline">${joinHeadline(report.headline)}</p>
-        <p class="quiet">${report.headline.detail}</p>
+        <p class="secondary">${report.headline.detail}</p>
       </div>
     </div>
     <p class="note">${entry.note}</p>
@@ -84,7 +84,7 @@ function renderEntry(entry: CalcEntry, entryNumber: number, formatter: Formatter
       <div class="results">${renderTable('Results', report.resultRows)}</div>
       <div class="drawings">
         ${drawings.map(renderDrawing)}
-        ${notices.map((notice) => html`<p class="notice quiet">${notice}</p>`)}
+        ${notices.map((notice) => html`<p class="notice secondary">${notice}</p>`)}
       </div>
     </div>
     ${report.stakeTable && renderStakes(report.stakeTable)}
@@ -108,7 +108,7 @@ export async function exportSheet(
     ([index, entry]) => renderEntry(entry, index + 1, formatter),
     onProgress,
   );
-  const facts = [
+  const headerItems = [
     formatDate(date, locale),
     formatCalculationCount(entries.length, locale),
     UNIT_STATEMENTS[unitSystem],
@@ -124,7 +124,7 @@ export async function exportSheet(
       </head>
       <body>
         <h1>${heading}</h1>
-        <p class="quiet">${facts.join(' · ')}</p>
+        <p class="secondary">${headerItems.join(' · ')}</p>
         <div class="totals">${totals.length > 0 ? renderTable('Totals', totals) : undefined}</div>
         ${sections}
       </body>

@@ -1,4 +1,4 @@
-import type { PageLayout } from '@/platform/PlatformServices';
+import type { PageLayout } from '@/types/platform';
 import { PALETTES } from '@/theme/palette';
 import { html, type Html } from './html';
 
@@ -19,7 +19,7 @@ export function renderSheetStyles({ width, height, margin }: PageLayout): Html {
     h1 { font-size: 18pt; letter-spacing: -0.02em; }
     h2, .headline { font-size: 12pt; font-weight: 700; }
     h3 { margin: 7pt 0 2pt; color: ${accent}; font-size: 7.5pt; letter-spacing: 0.06em; text-transform: uppercase; }
-    small, .quiet, figure p { color: ${secondaryText}; }
+    small, .secondary, figure p { color: ${secondaryText}; }
     small { font-size: 7pt; }
     .totals { width: 60%; font-size: 10.5pt; }
     .entry { padding-top: 14pt; break-inside: avoid; page-break-inside: avoid; }

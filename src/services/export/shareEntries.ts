@@ -1,4 +1,4 @@
-import type { PlatformServices } from '@/platform/PlatformServices';
+import type { PlatformServices } from '@/types/platform';
 import { formatSortableTime } from '@/utils/dates';
 import { exportCsv } from './exportCsv';
 import { exportSheet, getPageLayout } from './exportSheet';

@@ -7,7 +7,7 @@ import { findFieldError } from '@/services/drafts/validateField';
 import type { Calculation, Inputs } from '@/types/calculation';
 import type { Field } from '@/types/form';
 import type { CalcEntry, EntryRow } from '@/types/storage';
-import { attempt } from '@/utils/attempt';
+import { tryOperation } from '@/utils/tryOperation';
 
 /** The named choices select a formula or a number format, so an unknown value is unreadable. */
 const inputsSchema = z
@@ -54,7 +54,7 @@ function isReadable({ module, inputs, outputs }: Calculation): boolean {
 
 /** Returns the validated entry, or undefined when the row is unreadable. */
 export function parseEntry(row: EntryRow): CalcEntry | undefined {
-  const result = attempt(() =>
+  const result = tryOperation(() =>
     entrySchema.parse({ ...row, inputs: JSON.parse(row.inputs), outputs: JSON.parse(row.outputs) }),
   );
   return result.succeeded && isReadable(result.value) ? result.value : undefined;

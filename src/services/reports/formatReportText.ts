@@ -3,7 +3,7 @@ import { joinFigure } from '@/utils/text';
 import { joinHeadline } from './buildReport';
 
 /** Says which ton is meant, because a plant can sell by either. */
-export function spellOutMassUnits(text: string): string {
+function spellOutMassUnits(text: string): string {
   return text.replace(/(\d) (tons?)\b/g, '$1 US $2').replace(/(\d) t\b/g, '$1 metric tonnes');
 }
 
@@ -27,8 +27,8 @@ export function listStakes(table: StakeTable | undefined): Stake[] {
   return table ? Array.from({ length: table.rowCount }, (_, index) => table.getRow(index)) : [];
 }
 
-function formatStakeText({ distance, elevation }: Stake): string {
-  return `Stake at ${joinFigure(distance)}: ${joinFigure(elevation)}`;
+export function createStakeRow({ distance, elevation }: Stake): ReportRow {
+  return { label: `Stake at ${joinFigure(distance)}`, figure: elevation };
 }
 
 /** Returns the plain text of Copy and of Share as text. */
@@ -39,7 +39,7 @@ export function formatReportText(report: Report, note = ''): string {
     [`${title}: ${spellOutMassUnits(joinHeadline(headline) + detailText)}`, note],
     inputRows.map(formatRowText),
     resultRows.map(formatResultRowText),
-    listStakes(stakeTable).map(formatStakeText),
+    listStakes(stakeTable).map(createStakeRow).map(formatRowText),
     [...notices.map(formatNoticeText), footnote ?? ''],
   ];
   return blocks

@@ -131,3 +131,8 @@ test.each([
   const formatter = createFormatter('metric', 2, locale);
   expect(formatter.formatMoney(12_325, currencyCode).text).toBe(expectedText);
 });
+
+test('formatMoney shows the amount where the locale has its own digits', () => {
+  const formatter = createFormatter('metric', 2, { ...US_LOCALE, languageTag: 'my-MM' });
+  expect(formatter.formatMoney(12_325, 'MMK').text).toContain('12,325.00');
+});

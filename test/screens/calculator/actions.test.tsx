@@ -80,6 +80,16 @@ describe('Reset', () => {
     expectMainResult('151.04 tons');
   });
 
+  test('Undo disappears at the next edit, which it would overwrite', async () => {
+    await openCalculator('Asphalt');
+    await enterValues(LANE);
+    await tapControls('Reset');
+
+    await replaceText('Length', '5');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('Undo disappears after one tap', async () => {
     await openCalculator('Asphalt');
     await enterValues(LANE);

@@ -50,6 +50,13 @@ describe('with three entries', () => {
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
 
+  test('Select all under a second filter adds to the selection', async () => {
+    await pressControls('Asphalt');
+    await selectAllEntries(2);
+    await pressControls('Trench', 'Select all');
+    expect(await screen.findByText('3 selected')).toBeOnTheScreen();
+  });
+
   test('Select all takes only what the filter and the search match', async () => {
     await pressControls('Asphalt');
     await searchNotes('ramp');

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { layout, SCREEN_PADDING } from '@/theme/layout';
@@ -11,9 +10,8 @@ import { COMPACT_ACTIONS_WIDTH, FooterActions } from './FooterActions';
 import { KeypadRow } from './KeypadRow';
 import { MainResult } from './MainResult';
 
-/** The main result and the actions. It rides above the keypad, collapsed to one row. */
+/** The main result and the actions. While the keypad is open they collapse to one row. */
 export function CalculatorFooter(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
   const { width, isShort } = useScreenSize();
   const hasFocus = useFocus((state) => state.focusedKey !== null);
   // The keypad stays visible while the focus passes between fields, so the footer does not flicker.
@@ -23,15 +21,13 @@ export function CalculatorFooter(): ReactElement {
   const resultWidth = isCompact ? contentWidth - COMPACT_ACTIONS_WIDTH : contentWidth;
 
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <ScreenFooter fill="footer" contentStyle={isCompact && styles.compactContent}>
-        <View style={isCompact ? layout.row : styles.stack}>
-          <MainResult isCompact={isCompact} availableWidth={resultWidth} />
-          <FooterActions isCompact={isCompact} />
-        </View>
-        {isTyping && <KeypadRow />}
-      </ScreenFooter>
-    </KeyboardStickyView>
+    <ScreenFooter fill="footer" isSticky contentStyle={isCompact && styles.compactContent}>
+      <View style={isCompact ? layout.row : styles.stack}>
+        <MainResult isCompact={isCompact} availableWidth={resultWidth} />
+        <FooterActions isCompact={isCompact} />
+      </View>
+      {isTyping && <KeypadRow />}
+    </ScreenFooter>
   );
 }
 

@@ -8,7 +8,7 @@ import { layout } from '@/theme/layout';
 import { useSession } from '../hooks/useSession';
 import { PlanHaulButton } from './PlanHaulButton';
 
-/** The footnote, and the ways on from a calculator. */
+/** A calculator's links to other screens, and its footnote. */
 export function CalculatorLinks(): ReactElement {
   const { module } = useSession();
   const { openScreen } = useScreenNavigation();

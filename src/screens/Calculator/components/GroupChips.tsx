@@ -7,9 +7,9 @@ import type { FieldGroup } from '@/types/form';
 import { useAddArea } from '../hooks/useAddArea';
 import { useDraft, useSession } from '../hooks/useSession';
 
-interface Addition {
+interface GroupChip {
   title: string;
-  add: () => void;
+  onPress: () => void;
 }
 
 interface Props {
@@ -32,26 +32,26 @@ export function GroupChips({ groups }: Props): ReactElement | null {
     focusField('endWidth');
   }
 
-  const additions = groups.map((group): Addition => ({
+  const chips = groups.map((group): GroupChip => ({
     title: group.title,
-    add: () => addGroup(group),
+    onPress: () => addGroup(group),
   }));
   if (isPlainForm && (module === 'asphalt' || module === 'base')) {
-    additions.unshift({ title: 'Area', add: addArea });
-    additions.push({ title: 'Taper', add: addEndWidth });
+    chips.unshift({ title: 'Area', onPress: addArea });
+    chips.push({ title: 'Taper', onPress: addEndWidth });
   }
-  if (additions.length === 0) return null;
+  if (chips.length === 0) return null;
 
   return (
     <ChipRow surface="card">
-      {additions.map(({ title, add }) => (
+      {chips.map(({ title, onPress }) => (
         <Chip
           key={title}
           label={title}
           accessibleName={`Add ${title}`}
           icon="plus"
           tone="tinted"
-          onPress={add}
+          onPress={onPress}
         />
       ))}
     </ChipRow>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MainFigure } from '@/components/report/MainFigure';
@@ -28,7 +29,11 @@ export function MainResult({ isCompact, availableWidth }: Props): ReactElement {
   const { calculation } = evaluateDraft(draft);
   const headline = calculation && getHeadline(calculation, formatter);
   const label = CALCULATORS[draft.module].report.getHeadlineLabel(draft.layout.choices);
-  useSettledEffect(headline && `${label}: ${joinFigure(headline.figure)}`, announceText);
+  const isAnnounced = useIsFocused() && headline !== undefined;
+  useSettledEffect(
+    isAnnounced ? `${label}: ${joinFigure(headline.figure)}` : undefined,
+    announceText,
+  );
 
   const compactDetail =
     isCompact && [headline?.suffix, headline?.detail].filter(Boolean).join(' · ');

@@ -32,7 +32,16 @@ export function useCalculatorActions(): CalculatorActions {
     if (!draftStore.getState().resetDraft(module)) return;
     const openingKey = findOpeningFieldKey(getDraft());
     if (openingKey && focusStore.getState().focusedKey !== null) focusField(openingKey);
-    showToast('Inputs reset', { label: 'Undo', onPress: () => updateDraft(() => previousDraft) });
+
+    const undo = { label: 'Undo', onPress: (): void => updateDraft(() => previousDraft) };
+    const dismissToast = showToast('Inputs reset', undo);
+    // Undo ends at the next edit, which it would overwrite.
+    const defaultDraft = getDraft();
+    const unsubscribe = draftStore.subscribe(({ drafts }) => {
+      if (drafts[module] === defaultDraft) return;
+      unsubscribe();
+      dismissToast();
+    });
   }
 
   function copyResult(): void {

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { Chip } from '@/components/shared/Chip';
 import { ChipRow } from '@/components/shared/ChipRow';
 import { Icon } from '@/components/shared/Icon';
-import { PinnedTextScale } from '@/components/shared/PinnedTextScale';
+import { FontScaleLimit } from '@/components/shared/FontScaleLimit';
 import { layout } from '@/theme/layout';
 import {
   PINNED_FONT_SCALE_LIMIT,
@@ -65,7 +65,7 @@ export function HistoryFilters({ filter, onChange }: Props): ReactElement {
           />
         )}
       </View>
-      <PinnedTextScale>
+      <FontScaleLimit>
         <ChipRow surface="background">
           {MODULE_FILTERS.map(({ module, label }) => (
             <Chip
@@ -77,7 +77,7 @@ export function HistoryFilters({ filter, onChange }: Props): ReactElement {
             />
           ))}
         </ChipRow>
-      </PinnedTextScale>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { showErrorToast } from '@/components/shared/toasts';
 import { useAppStores } from '@/hooks/useAppStores';
 import { parseEntry } from '@/services/history/parseEntry';
 import type { CalcEntry, EntryRow, HistoryFilter } from '@/types/storage';
-import { attempt } from '@/utils/attempt';
+import { tryOperation } from '@/utils/tryOperation';
 import { mapInBatches } from '@/utils/mapInBatches';
 
 /** The selected entries by id. An unreadable row maps to undefined: it can only be deleted. */
@@ -50,7 +50,7 @@ export function useEntrySelection(): EntrySelection {
   async function selectAll(filter: HistoryFilter): Promise<void> {
     const generation = generationRef.current;
     const isCurrent = (): boolean => generation === generationRef.current;
-    const rows = attempt(() =>
+    const rows = tryOperation(() =>
       getHistory().listEntries({ ...filter, limit: Number.MAX_SAFE_INTEGER }),
     );
     if (!rows.succeeded) return showErrorToast('Could not read history');
@@ -62,7 +62,7 @@ export function useEntrySelection(): EntrySelection {
       (doneCount) => isCurrent() && setProgress({ doneCount, totalCount }),
     );
     if (!isCurrent()) return;
-    setSelectedEntries(new Map(pairs));
+    setSelectedEntries((previous) => new Map([...(previous ?? []), ...pairs]));
     setProgress(null);
   }
 

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ShareButton } from '@/components/share/ShareButton';
 import { ActionButton } from '@/components/shared/ActionButton';
-import { InputBox } from '@/components/shared/InputBox';
+import { InputBox, type InputBoxHandle } from '@/components/shared/InputBox';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { ScreenScrollView } from '@/components/shared/ScreenScrollView';
@@ -40,6 +40,12 @@ export function EntryDetail({ entry, isNoteFocused, onDelete }: Props): ReactEle
   const { note, editNote, saveNote } = useNoteEditor(entry);
   const [viewedSystem, setViewedSystem] = useState(entry.unitSystem);
   const formatter = useFormatter(viewedSystem);
+  const noteInputRef = useRef<InputBoxHandle>(null);
+
+  // "Add note" can return to this screen when it is already mounted, where autoFocus does nothing.
+  useEffect(() => {
+    if (isNoteFocused) noteInputRef.current?.focus();
+  }, [isNoteFocused]);
 
   function openInCalculator(): void {
     const isSwitching = settingsStore.getState().unitSystem !== entry.unitSystem;
@@ -85,6 +91,7 @@ export function EntryDetail({ entry, isNoteFocused, onDelete }: Props): ReactEle
             onChangeText={editNote}
             onFocusChange={saveNote}
             autoFocus={isNoteFocused}
+            ref={noteInputRef}
             multiline
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
@@ -92,7 +99,7 @@ export function EntryDetail({ entry, isNoteFocused, onDelete }: Props): ReactEle
         </SurfaceCard>
         <EntryReport entry={entry} formatter={formatter} />
       </ScreenScrollView>
-      <ScreenFooter contentStyle={layout.row}>
+      <ScreenFooter isSticky contentStyle={layout.row}>
         <ActionButton
           label="Copy"
           icon="content-copy"

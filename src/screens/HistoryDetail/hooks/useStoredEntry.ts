@@ -1,15 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useAppStores } from '@/hooks/useAppStores';
 import type { EntryRow } from '@/types/storage';
-import { attempt, type Attempt } from '@/utils/attempt';
+import { tryOperation, type OperationResult } from '@/utils/tryOperation';
 
 /** Returns the row with `entryId`, or no value once it is deleted. It follows every write. */
-export function useStoredEntry(entryId: string): Attempt<EntryRow | undefined> {
+export function useStoredEntry(entryId: string): OperationResult<EntryRow | undefined> {
   const { getHistory, entryStore } = useAppStores();
-  const [lookup, setLookup] = useState(() => attempt(() => getHistory().findEntry(entryId)));
+  const [lookup, setLookup] = useState(() => tryOperation(() => getHistory().findEntry(entryId)));
 
   useEffect(
-    () => entryStore.subscribe(() => setLookup(attempt(() => getHistory().findEntry(entryId)))),
+    () =>
+      entryStore.subscribe(() => setLookup(tryOperation(() => getHistory().findEntry(entryId)))),
     [entryStore, getHistory, entryId],
   );
   return lookup;

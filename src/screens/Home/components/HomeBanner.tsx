@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LandscapeArtwork } from '@/components/artwork/LandscapeArtwork';
 import { useArtworkColors } from '@/components/artwork/useArtworkColors';
 import { AppText } from '@/components/shared/AppText';
-import { PinnedTextScale } from '@/components/shared/PinnedTextScale';
+import { FontScaleLimit } from '@/components/shared/FontScaleLimit';
 import { UnitChip } from '@/components/shared/UnitChip';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { layout } from '@/theme/layout';
@@ -22,8 +22,8 @@ export function HomeBanner(): ReactElement {
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <LandscapeArtwork />
       </View>
-      <View style={[styles.shoulders, { backgroundColor: colors.background }]} />
-      <PinnedTextScale>
+      <View style={[styles.roundedEdge, { backgroundColor: colors.background }]} />
+      <FontScaleLimit>
         <View style={[layout.column, styles.text]}>
           <View style={layout.row}>
             <AppText
@@ -39,14 +39,14 @@ export function HomeBanner(): ReactElement {
             {'Road and earthwork quantities,\nright on the job site.'}
           </AppText>
         </View>
-      </PinnedTextScale>
+      </FontScaleLimit>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   text: { paddingTop: SPACING.lg, gap: 0 },
-  shoulders: {
+  roundedEdge: {
     position: 'absolute',
     left: 0,
     right: 0,

@@ -3,7 +3,7 @@ import { ConfirmationDialog } from '@/components/shared/ConfirmationDialog';
 import { SurfaceCard } from '@/components/shared/SurfaceCard';
 import { showErrorToast } from '@/components/shared/toasts';
 import { useAppStores, useSettings } from '@/hooks/useAppStores';
-import { attempt } from '@/utils/attempt';
+import { tryOperation } from '@/utils/tryOperation';
 import { formatCalculationCount, formatCount } from '@/utils/formatCount';
 import { SETTING_FAILED_MESSAGE, useUpdateSettings } from '../hooks/useUpdateSettings';
 import { SettingChoice } from './SettingChoice';
@@ -22,7 +22,7 @@ export function HistoryLimitCard(): ReactElement {
   const [pending, setPending] = useState<PendingLimit | null>(null);
 
   function selectLimit(limit: number): void {
-    const count = attempt(() => getHistory().countEntries());
+    const count = tryOperation(() => getHistory().countEntries());
     if (!count.succeeded) showErrorToast(SETTING_FAILED_MESSAGE);
     else if (count.value > limit) setPending({ limit, excessCount: count.value - limit });
     else updateSettings({ historyLimit: limit });

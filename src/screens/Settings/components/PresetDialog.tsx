@@ -17,7 +17,14 @@ export const PRESET_NOUNS = { base: 'material', trench: 'soil' };
 
 const PRESET_FIELDS: Record<MaterialPreset['module'], Field[]> = {
   base: [COMPACTED_DENSITY_FIELD],
-  trench: [SWELL_FIELD, { ...DENSITY_FIELD, label: 'Bank density' }],
+  trench: [
+    SWELL_FIELD,
+    {
+      ...DENSITY_FIELD,
+      label: 'Bank density',
+      help: 'Its weight in the ground, for truck weight limits.',
+    },
+  ],
 };
 
 interface Props {

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Chip } from '@/components/shared/Chip';
-import { useAppStores, useSettings } from '@/hooks/useAppStores';
+import { useAppStores } from '@/hooks/useAppStores';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePresets } from '@/hooks/usePresets';
 import type { Figure } from '@/types/report';
 import type { MaterialPreset } from '@/types/settings';
 import { PCF } from '@/utils/units';
@@ -15,9 +16,7 @@ interface Props {
 /** The materials or the soils, each opening its editor, and the chip that adds one. */
 export function PresetLinks({ module }: Props): ReactElement {
   const { services } = useAppStores();
-  const presets = useSettings((state) => state.presets).filter(
-    (preset) => preset.module === module,
-  );
+  const presets = usePresets(module);
   const formatter = useFormatter();
   const [editedId, setEditedId] = useState<string | null>(null);
 

@@ -1,8 +1,9 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useRef, useState } from 'react';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import { InlineMessage } from '@/components/shared/InlineMessage';
-import { InputBox } from '@/components/shared/InputBox';
+import { InputBox, type InputBoxHandle } from '@/components/shared/InputBox';
 import { NumberFeedback } from '@/components/shared/NumberFeedback';
 import { NumberInput } from '@/components/shared/NumberInput';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -36,6 +37,8 @@ export function ValueEditorDialog(props: Props): ReactElement {
   const [typedFields, setTypedFields] = useState<FieldDrafts>({});
   const [isSubmitted, setSubmitted] = useState(false);
   const [hasWriteFailed, setWriteFailed] = useState(false);
+  const openingInputRef = useRef<InputBoxHandle>(null);
+  const isNewName = findNameError !== undefined && props.initialName === undefined;
   const nameError = findNameError?.(name.trim());
 
   function getFieldDraft({ key }: Field): FieldDraft | undefined {
@@ -80,14 +83,19 @@ export function ValueEditorDialog(props: Props): ReactElement {
   );
   const visibleNameError = isSubmitted ? nameError : undefined;
   return (
-    <Dialog title={title} actions={actions} onClose={onClose}>
+    <Dialog
+      title={title}
+      actions={actions}
+      onClose={onClose}
+      onShow={() => openingInputRef.current?.focus()}
+    >
       {findNameError && (
         <InputBox
           label="Name"
           value={name}
           onChangeText={setName}
           mark={visibleNameError ? 'error' : undefined}
-          autoFocus={props.initialName === undefined}
+          ref={isNewName ? openingInputRef : undefined}
         />
       )}
       {visibleNameError && <InlineMessage kind="error" message={visibleNameError} />}
@@ -104,9 +112,14 @@ export function ValueEditorDialog(props: Props): ReactElement {
             <NumberInput
               {...fieldState}
               formatter={formatter}
-              autoFocus={index === 0 && !findNameError}
+              ref={index === 0 && !isNewName ? openingInputRef : undefined}
             />
             <NumberFeedback {...fieldState} />
+            {field.help !== undefined && (
+              <AppText variant="label" color="secondaryText">
+                {field.help}
+              </AppText>
+            )}
           </Fragment>
         );
       })}

@@ -1,3 +1,4 @@
+import { createFormatter } from '@/utils/formatter';
 import {
   buildDraft,
   type DraftOptions,
@@ -8,6 +9,7 @@ import {
   getRowTexts,
   METRIC_FORMATTER,
 } from '../../../../test/support/draftBuilder';
+import { US_LOCALE } from '../../../../test/support/locales';
 
 /** Returns 1,000 ft × 12 ft × 2 in at the default density, changed by `texts`. */
 function buildLane(texts: FieldTexts = {}, options?: DraftOptions) {
@@ -132,6 +134,13 @@ describe('loads', () => {
 
   test('a single width gives the distance that one load covers', () => {
     expect(getResults(buildLane({ loadMass: '22' }))['One load covers']).toBe('151.72 ft');
+  });
+
+  test('a part load never rounds to a full one', () => {
+    // 145 − 6 × 20.75 = 20.5, and both 20.5 and 20.75 round to 21.
+    const formatter = createFormatter('imperial', 0, US_LOCALE);
+    const { headline } = getReport(buildLane({ loadMass: '20.75' }), formatter);
+    expect(headline.detail).toBe('6 loads + 20.5 tons');
   });
 
   test('the loads include waste', () => {

@@ -35,8 +35,8 @@ interface MatOutline {
 /** Proportions follow the inputs logarithmically, because a lane is 100 times its width. */
 function getOutline(length: number, startWidth: number, endWidth: number): MatOutline {
   const maximumWidth = Math.max(startWidth, endWidth);
-  const lengthShare = clampValue(0.5 + 0.13 * Math.log10(length / maximumWidth), 0.3, 0.76);
-  const drawnLength = EDGE_TOTAL * lengthShare;
+  const lengthFraction = clampValue(0.5 + 0.13 * Math.log10(length / maximumWidth), 0.3, 0.76);
+  const drawnLength = EDGE_TOTAL * lengthFraction;
   const widthScale = (EDGE_TOTAL - drawnLength) / maximumWidth;
   const startLeft: Point = [LEFT_MARGIN, TOP_MARGIN - ALONG[1] * drawnLength];
   const endLeft = movePoint(startLeft, ALONG, drawnLength);

@@ -5,7 +5,6 @@ import { asphaltForm } from './form';
 import { asphaltReport } from './report';
 
 export const asphaltCalculator: Calculator<AsphaltInputs, AsphaltOutputs> = {
-  id: 'asphalt',
   title: 'Asphalt',
   requiredChoiceKeys: [],
   requiredOutputKeys: ['area', 'volume', 'netMass', 'mass', 'spreadRate'],

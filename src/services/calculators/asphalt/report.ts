@@ -58,7 +58,7 @@ function getResultRows(calculation: AsphaltCalculation, formatter: Formatter): R
     { label: 'Volume', value: volume, quantity: 'volumeInFeet', alternateQuantity: 'volume' },
     { label: 'Spread rate', value: spreadRate, quantity: 'spreadRate' },
     ...defineMassRows(calculation),
-    ...defineLoadRows(calculation),
+    ...defineLoadRows(calculation, formatter),
     ...defineYieldRows(outputs, formatter),
     { label: 'Tack needed', value: tackVolume, quantity: 'liquidVolume', sectionId: TACK_GROUP.id },
     ...definePaverRows(outputs),
@@ -85,9 +85,9 @@ function getNotices({ inputs, outputs }: AsphaltCalculation): Notice[] {
 
 export const asphaltReport: CalculatorReport<AsphaltInputs, AsphaltOutputs> = {
   getHeadlineLabel: () => 'Asphalt needed',
-  getHeadline: ({ outputs }, formatter) => ({
-    figure: formatter.formatResult(outputs.mass, 'mass'),
-    detail: formatLoads(outputs, formatter),
+  getHeadline: (calculation, formatter) => ({
+    figure: formatter.formatResult(calculation.outputs.mass, 'mass'),
+    detail: formatLoads(calculation, formatter),
   }),
   getSummary: (calculation, formatter) => {
     const thicknessText = formatInputText(calculation.inputs.thickness, 'thickness', formatter);

@@ -5,7 +5,6 @@ import { baseForm } from './form';
 import { baseReport } from './report';
 
 export const baseCalculator: Calculator<BaseInputs, BaseOutputs> = {
-  id: 'base',
   title: 'Base Course',
   requiredChoiceKeys: ['materialId', 'materialName'],
   requiredOutputKeys: ['area', 'volume', 'netMass', 'mass', 'looseVolume', 'looseDepth'],

@@ -46,7 +46,7 @@ function getResultRows(
       quantity: 'coverage',
       caption: 'at the spread rate',
     },
-    ...defineLoadRows(calculation, LOADS_GROUP.id),
+    ...defineLoadRows(calculation, formatter, LOADS_GROUP.id),
   ];
   return formatLayerRows(calculation, definitions, formatter);
 }
@@ -55,11 +55,11 @@ export const baseReport: CalculatorReport<BaseInputs, BaseOutputs> = {
   footnote: 'Built-in densities are estimates. Replace them with your supplier’s figure.',
   getHeadlineLabel: ({ materialId, materialName }) =>
     materialId === CUSTOM_MATERIAL.id ? 'Material needed' : `${materialName} needed`,
-  getHeadline: ({ outputs }, formatter) => ({
-    figure: formatter.formatResult(outputs.mass, 'mass'),
+  getHeadline: (calculation, formatter) => ({
+    figure: formatter.formatResult(calculation.outputs.mass, 'mass'),
     detail:
-      formatLoads(outputs, formatter) ??
-      `${formatResultText(outputs.looseVolume, 'volume', formatter)} loose`,
+      formatLoads(calculation, formatter) ??
+      `${formatResultText(calculation.outputs.looseVolume, 'volume', formatter)} loose`,
   }),
   getSubtitle: (inputs) => inputs.materialName,
   getSummary: (calculation, formatter) => {

@@ -42,8 +42,12 @@ function drawAngleArc(toe: Point, crest: Point): Shape {
   const [deltaX, deltaY] = [crest[0] - toe[0], crest[1] - toe[1]];
   const radius = Math.min(ANGLE_ARC_RADIUS, Math.abs(deltaX) * 0.7);
   const angle = Math.atan2(deltaY, Math.abs(deltaX));
-  const points = [0, 0.2, 0.4, 0.6, 0.8, 1].map((share) =>
-    movePoint(toe, [Math.sign(deltaX) * Math.cos(angle * share), Math.sin(angle * share)], radius),
+  const points = [0, 0.2, 0.4, 0.6, 0.8, 1].map((fraction) =>
+    movePoint(
+      toe,
+      [Math.sign(deltaX) * Math.cos(angle * fraction), Math.sin(angle * fraction)],
+      radius,
+    ),
   );
   return createLines([points], { stroke: 'slopeLine', strokeWidth: 1.5 });
 }

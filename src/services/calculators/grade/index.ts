@@ -5,7 +5,6 @@ import { gradeForm } from './form';
 import { gradeReport } from './report';
 
 export const gradeCalculator: Calculator<GradeInputs, GradeOutputs> = {
-  id: 'grade',
   title: 'Grade',
   requiredChoiceKeys: ['knownPair', 'direction'],
   requiredOutputKeys: ['percent', 'angle'],

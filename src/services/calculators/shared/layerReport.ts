@@ -1,6 +1,7 @@
 import type { Calculation, Outputs } from '@/types/calculation';
-import type { ReportRow } from '@/types/report';
+import type { Figure, ReportRow } from '@/types/report';
 import type { Formatter } from '@/utils/formatter';
+import { joinFigure } from '@/utils/text';
 import { getAreaKey, getAreaSectionId, inferAreaCount, readAreas } from './areas';
 import { PRICE_GROUP } from './fields';
 import type { LayerInputs, LayerOutputs } from './layer';
@@ -8,13 +9,27 @@ import { formatInputText, formatResultText, formatRows, type RowDefinition } fro
 
 type LayerCalculation = Calculation<LayerInputs, LayerOutputs>;
 
+/** Gives more digits where rounding would make the part load read as a full one. */
+function formatPartLoad(
+  { inputs, outputs }: LayerCalculation,
+  formatter: Formatter,
+): Figure | undefined {
+  if (!outputs.remainderMass || inputs.loadMass === undefined) return undefined;
+  const figure = formatter.formatResult(outputs.remainderMass, 'mass');
+  const readsAsFull = figure.text === formatter.formatResult(inputs.loadMass, 'mass').text;
+  return readsAsFull ? formatter.formatInput(outputs.remainderMass, 'mass') : figure;
+}
+
 /** Returns text such as "6 loads + 13.00 tons", or undefined without a load size. */
-export function formatLoads(outputs: LayerOutputs, formatter: Formatter): string | undefined {
-  const { fullLoads, remainderMass } = outputs;
+export function formatLoads(
+  calculation: LayerCalculation,
+  formatter: Formatter,
+): string | undefined {
+  const { fullLoads } = calculation.outputs;
+  const partLoad = formatPartLoad(calculation, formatter);
   if (fullLoads === undefined) return undefined;
   const loadText = formatResultText(fullLoads, 'loads', formatter);
-  if (!remainderMass) return loadText;
-  return `${loadText} + ${formatResultText(remainderMass, 'mass', formatter)}`;
+  return partLoad ? `${loadText} + ${joinFigure(partLoad)}` : loadText;
 }
 
 export function formatLayerSummary(
@@ -43,14 +58,16 @@ export function defineMassRows({ inputs, outputs }: LayerCalculation): RowDefini
 }
 
 export function defineLoadRows(
-  { inputs, outputs }: LayerCalculation,
+  calculation: LayerCalculation,
+  formatter: Formatter,
   sectionId?: string,
 ): RowDefinition[] {
-  const { fullLoads, remainderMass, loadDistance } = outputs;
+  const { inputs, outputs } = calculation;
+  const { fullLoads, loadDistance } = outputs;
   const caption = inputs.waste ? 'before waste' : undefined;
   return [
     { label: 'Full loads', value: fullLoads, quantity: 'loads', sectionId },
-    { label: 'Part load', value: remainderMass || undefined, quantity: 'mass', sectionId },
+    { label: 'Part load', figure: formatPartLoad(calculation, formatter), sectionId },
     { label: 'One load covers', value: loadDistance, quantity: 'length', caption, sectionId },
   ];
 }

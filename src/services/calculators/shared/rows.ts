@@ -1,26 +1,32 @@
-import type { ReportRow } from '@/types/report';
+import type { Figure, ReportRow } from '@/types/report';
 import type { Quantity } from '@/types/units';
 import type { Formatter } from '@/utils/formatter';
 import { joinFigure } from '@/utils/text';
 
-export interface RowDefinition {
-  label: string;
-  /** The SI value; undefined omits the row. */
-  value: number | undefined;
-  quantity: Quantity;
-  /** A second unit, shown where it differs from that of `quantity`. */
-  alternateQuantity?: Quantity;
-  caption?: string;
-  sectionId?: string;
+/** An SI value to format, or a figure that is already formatted. Undefined omits the row. */
+type RowContent =
+  | {
+      value: number | undefined;
+      quantity: Quantity;
+      /** A second unit, shown where it differs from that of `quantity`. */
+      alternateQuantity?: Quantity;
+    }
+  | { figure: Figure | undefined; alternate?: Figure };
+
+export type RowDefinition = Pick<ReportRow, 'label' | 'caption' | 'sectionId'> & RowContent;
+
+function formatRow(definition: RowDefinition, formatter: Formatter): ReportRow | undefined {
+  if ('figure' in definition)
+    return definition.figure && { ...definition, figure: definition.figure };
+  const { value, quantity, alternateQuantity, ...row } = definition;
+  if (value === undefined) return undefined;
+  const figure = formatter.formatResult(value, quantity);
+  const alternate = alternateQuantity && formatter.formatResult(value, alternateQuantity);
+  return { ...row, figure, alternate: alternate?.unit === figure.unit ? undefined : alternate };
 }
 
 export function formatRows(definitions: RowDefinition[], formatter: Formatter): ReportRow[] {
-  return definitions.flatMap(({ value, quantity, alternateQuantity, ...row }) => {
-    if (value === undefined) return [];
-    const figure = formatter.formatResult(value, quantity);
-    const alternate = alternateQuantity && formatter.formatResult(value, alternateQuantity);
-    return [{ ...row, figure, alternate: alternate?.unit === figure.unit ? undefined : alternate }];
-  });
+  return definitions.flatMap((definition) => formatRow(definition, formatter) ?? []);
 }
 
 /** Returns a row for each choice that has a value. */

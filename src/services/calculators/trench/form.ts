@@ -1,4 +1,4 @@
-import { fillFields, getFieldValue } from '@/services/drafts/fieldDrafts';
+import { fillFields, getFieldValue, isFieldTyped } from '@/services/drafts/fieldDrafts';
 import { getBuiltInPreset, OPENING_SOIL_ID } from '@/services/presets';
 import type { Draft, FormLayout } from '@/types/draft';
 import type { Field, FieldGroup, FormSection } from '@/types/form';
@@ -27,7 +27,7 @@ const SIZE_FIELDS: Field[] = [
   { key: 'depth', label: 'Depth', quantity: 'length' },
 ];
 
-export const WALL_SLOPE_FIELD: Field = {
+const WALL_SLOPE_FIELD: Field = {
   key: 'wallSlope',
   label: 'Wall slope',
   quantity: 'slope',
@@ -104,8 +104,7 @@ function getSections({ choices }: FormLayout): FormSection[] {
 
 /** Sets the bench height to depth / count until the user types one. */
 function fillBenchHeight(draft: Draft, editedKey: string): Draft {
-  const { benchHeight } = draft.fields;
-  const isTyped = benchHeight?.source === 'typed' && benchHeight.parsed.status !== 'blank';
+  const isTyped = isFieldTyped(draft.fields.benchHeight);
   if (isTyped || !['depth', 'benchCount'].includes(editedKey)) return draft;
   const depth = getFieldValue(draft.fields.depth) ?? 0;
   const benchCount = getFieldValue(draft.fields.benchCount) ?? 0;

@@ -5,7 +5,6 @@ import { trenchForm } from './form';
 import { trenchReport } from './report';
 
 export const trenchCalculator: Calculator<TrenchInputs, TrenchOutputs> = {
-  id: 'trench',
   title: 'Trench',
   requiredChoiceKeys: ['wallType', 'soilId', 'soilName'],
   requiredOutputKeys: [

@@ -5,7 +5,6 @@ import { truckForm } from './form';
 import { truckReport } from './report';
 
 export const truckCalculator: Calculator<TruckInputs, TruckOutputs> = {
-  id: 'truck',
   title: 'Truck & Fleet',
   requiredChoiceKeys: [],
   requiredOutputKeys: [

@@ -1,44 +1,34 @@
 import type { Calculation } from '@/types/calculation';
-import type { Notice, ReportRow } from '@/types/report';
+import type { Figure, Notice, ReportRow } from '@/types/report';
 import type { Formatter } from '@/utils/formatter';
 import { isClose, isGreater } from '@/utils/tolerance';
-import { formatInputText, formatResultText, formatRows } from '../shared/rows';
+import { formatInputText, formatResultText, formatRows, type RowDefinition } from '../shared/rows';
 import type { CalculatorReport } from '../types';
 import type { TruckInputs, TruckOutputs } from './calculate';
 import { QUANTITY_GROUP, WEIGHT_LIMIT_GROUP } from './form';
 
 type TruckCalculation = Calculation<TruckInputs, TruckOutputs>;
 
-function formatShiftRows(outputs: TruckOutputs, formatter: Formatter): ReportRow[] {
-  const { shiftCount, unroundedShifts } = outputs;
-  if (shiftCount === undefined || unroundedShifts === undefined) return [];
-  const isWhole = isClose(shiftCount, unroundedShifts);
-  return [
-    {
-      label: 'Shifts',
-      figure: formatter.formatResult(shiftCount, 'shifts'),
-      alternate: isWhole ? undefined : formatter.formatUnroundedCount(unroundedShifts),
-      sectionId: QUANTITY_GROUP.id,
-    },
-  ];
+/** Returns the count before it was rounded up, or undefined when it was already whole. */
+function formatFractionalCount(
+  count: number | undefined,
+  formatter: Formatter,
+): Figure | undefined {
+  const isFractional = count !== undefined && !isClose(count, Math.round(count));
+  return isFractional ? formatter.formatUnroundedCount(count) : undefined;
 }
 
 function getResultRows({ outputs }: TruckCalculation, formatter: Formatter): ReportRow[] {
-  const isWhole = isClose(outputs.trucksNeeded, outputs.unroundedTrucks);
-  return [
-    ...formatRows(
-      [
-        { label: 'Travel time', value: outputs.travelTime, quantity: 'minutes' },
-        { label: 'Cycle time', value: outputs.cycleTime, quantity: 'minutes' },
-        {
-          label: 'Effective cycle',
-          value: outputs.effectiveCycleTime,
-          quantity: 'minutes',
-          caption: 'allowing for efficiency',
-        },
-      ],
-      formatter,
-    ),
+  const { shiftCount } = outputs;
+  const definitions: RowDefinition[] = [
+    { label: 'Travel time', value: outputs.travelTime, quantity: 'minutes' },
+    { label: 'Cycle time', value: outputs.cycleTime, quantity: 'minutes' },
+    {
+      label: 'Effective cycle',
+      value: outputs.effectiveCycleTime,
+      quantity: 'minutes',
+      caption: 'allowing for efficiency',
+    },
     {
       label: 'Trips per truck',
       figure: formatter.formatResult(outputs.tripRate, 'tripRate'),
@@ -47,28 +37,24 @@ function getResultRows({ outputs }: TruckCalculation, formatter: Formatter): Rep
     {
       label: 'Trucks needed',
       figure: formatter.formatResult(outputs.trucksNeeded, 'trucks'),
-      alternate: isWhole ? undefined : formatter.formatUnroundedCount(outputs.unroundedTrucks),
+      alternate: formatFractionalCount(outputs.unroundedTrucks, formatter),
     },
-    ...formatRows(
-      [
-        { label: 'Daily hauled volume', value: outputs.dailyVolume, quantity: 'volume' },
-        {
-          label: 'Volume per load',
-          value: outputs.loadVolume,
-          quantity: 'volume',
-          sectionId: WEIGHT_LIMIT_GROUP.id,
-        },
-        {
-          label: 'Loads',
-          value: outputs.loadCount,
-          quantity: 'loads',
-          sectionId: QUANTITY_GROUP.id,
-        },
-      ],
-      formatter,
-    ),
-    ...formatShiftRows(outputs, formatter),
+    { label: 'Daily hauled volume', value: outputs.dailyVolume, quantity: 'volume' },
+    {
+      label: 'Volume per load',
+      value: outputs.loadVolume,
+      quantity: 'volume',
+      sectionId: WEIGHT_LIMIT_GROUP.id,
+    },
+    { label: 'Loads', value: outputs.loadCount, quantity: 'loads', sectionId: QUANTITY_GROUP.id },
+    {
+      label: 'Shifts',
+      figure: shiftCount === undefined ? undefined : formatter.formatResult(shiftCount, 'shifts'),
+      alternate: formatFractionalCount(outputs.unroundedShifts, formatter),
+      sectionId: QUANTITY_GROUP.id,
+    },
   ];
+  return formatRows(definitions, formatter);
 }
 
 function getFleetNotice({ inputs, outputs }: TruckCalculation, formatter: Formatter): Notice {
@@ -116,12 +102,13 @@ function getNotices(calculation: TruckCalculation, formatter: Formatter): Notice
 
 export const truckReport: CalculatorReport<TruckInputs, TruckOutputs> = {
   getHeadlineLabel: () => 'Trucks needed',
-  getHeadline: ({ outputs }, formatter) => ({
-    figure: formatter.formatResult(outputs.trucksNeeded, 'trucks'),
-    detail: isClose(outputs.trucksNeeded, outputs.unroundedTrucks)
-      ? undefined
-      : `${formatter.formatUnroundedCount(outputs.unroundedTrucks).text} rounded up`,
-  }),
+  getHeadline: ({ outputs }, formatter) => {
+    const fractionalCount = formatFractionalCount(outputs.unroundedTrucks, formatter);
+    return {
+      figure: formatter.formatResult(outputs.trucksNeeded, 'trucks'),
+      detail: fractionalCount && `${fractionalCount.text} rounded up`,
+    };
+  },
   getSummary: ({ inputs, outputs }, formatter) => {
     const rateText = formatInputText(inputs.productionRate, 'productionRate', formatter);
     return `${rateText} · ${formatResultText(outputs.cycleTime, 'minutes', formatter)} cycle`;

@@ -28,7 +28,15 @@ test('a weight limit added afterwards has the loose density of the soil', () => 
   expect(getInputTexts(draft)['Loose density']).toBe('2,721.6 lb/yd³');
 });
 
-test('an existing weight limit keeps its density', () => {
+test('planning for another soil replaces the density that the first one filled in', () => {
+  const earthDraft = planHaul(SAMPLE_DRAFTS.truck, TRENCH, BUILT_IN_PRESETS);
+  const rockTrench = { ...TRENCH, inputs: { ...TRENCH.inputs, soilId: 'rock', swell: 50 } };
+  const draft = planHaul(openGroup(earthDraft, 'weightLimit'), rockTrench, BUILT_IN_PRESETS);
+  // 174 pcf × 27 / 1.5
+  expect(getInputTexts(draft)['Loose density']).toBe('3,132 lb/yd³');
+});
+
+test('a typed density is kept', () => {
   const draft = planHaul(SAMPLE_DRAFTS.truckWithGroups, TRENCH, BUILT_IN_PRESETS);
   expect(getInputTexts(draft)['Loose density']).toBe('3,600 lb/yd³');
 });

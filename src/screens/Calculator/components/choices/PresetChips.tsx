@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/shared/Chip';
-import { useSettings } from '@/hooks/useAppStores';
+import { usePresets } from '@/hooks/usePresets';
 import type { ToneName } from '@/theme/tones';
 import type { MaterialPreset } from '@/types/settings';
 
@@ -15,9 +15,7 @@ interface Props {
 
 export function PresetChips(props: Props): ReactElement {
   const { module, selectedId, selectedName, tone, onSelect } = props;
-  const presets = useSettings((state) => state.presets).filter(
-    (preset) => preset.module === module,
-  );
+  const presets = usePresets(module);
   const isDeleted = !presets.some(({ id }) => id === selectedId);
   return (
     <>

@@ -1,6 +1,6 @@
-import type { DeviceLocale } from '@/types/locale';
-import type { Appearance } from '@/types/settings';
-import type { AppStorage } from '@/types/storage';
+import type { DeviceLocale } from './locale';
+import type { Appearance } from './settings';
+import type { AppStorage } from './storage';
 
 export type HapticEffect = 'light' | 'success';
 

@@ -3,9 +3,15 @@ import { PINNED_FONT_SCALE_LIMIT } from '@/theme/metrics';
 
 const FontScaleLimitContext = createContext<number | undefined>(undefined);
 
+interface Props extends PropsWithChildren {
+  /** Lifts an outer limit, for a dialog that a pinned bar opens. */
+  isLifted?: boolean;
+}
+
 /** Limits how far the text inside scales, so that a pinned bar leaves room for the content. */
-export function PinnedTextScale({ children }: PropsWithChildren): ReactElement {
-  return <FontScaleLimitContext value={PINNED_FONT_SCALE_LIMIT}>{children}</FontScaleLimitContext>;
+export function FontScaleLimit({ isLifted, children }: Props): ReactElement {
+  const limit = isLifted ? undefined : PINNED_FONT_SCALE_LIMIT;
+  return <FontScaleLimitContext value={limit}>{children}</FontScaleLimitContext>;
 }
 
 /** Returns undefined where text scales without a limit. */
