@@ -17,7 +17,7 @@ import {
 } from '../../support/savedEntries';
 import { readStoredRows, setDatabaseReadOnly } from '../../support/storedRows';
 import { performSystemBack } from '../../support/systemEvents';
-import { finishBatches, selectAllEntries, startBatches } from './selectionDriver';
+import { finishBatches, pressAndFinish, selectAllEntries, startBatches } from './selectionDriver';
 
 describe('with three entries', () => {
   let services;
@@ -53,8 +53,9 @@ describe('with three entries', () => {
   test('Select all under a second filter adds to the selection', async () => {
     await pressControls('Asphalt');
     await selectAllEntries(2);
-    await pressControls('Trench', 'Select all');
-    expect(await screen.findByText('3 selected')).toBeOnTheScreen();
+    await pressControls('Trench');
+    await pressAndFinish('Select all');
+    expect(screen.getByText('3 selected')).toBeOnTheScreen();
   });
 
   test('Select all takes only what the filter and the search match', async () => {
