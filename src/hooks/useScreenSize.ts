@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const TWO_COLUMN_MINIMUM_WIDTH = 315;
 const NARROW_WIDTH_LIMIT = 350;
+const LARGE_FONT_SCALE = 1.3;
 const SHORT_HEIGHT_LIMIT = 620;
 
 interface ScreenSize {
@@ -11,6 +12,7 @@ interface ScreenSize {
   isNarrow: boolean;
   /** True when pinned bars must shrink to leave room for the content. */
   isShort: boolean;
+  hasLargeText: boolean;
 }
 
 export function useScreenSize(): ScreenSize {
@@ -19,6 +21,7 @@ export function useScreenSize(): ScreenSize {
     width,
     fontScale,
     isNarrow: width < NARROW_WIDTH_LIMIT || width / fontScale < TWO_COLUMN_MINIMUM_WIDTH,
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
     isShort: height / fontScale < SHORT_HEIGHT_LIMIT,
   };
 }

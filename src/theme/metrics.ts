@@ -10,7 +10,7 @@ export const TOUCH_TARGET = 48;
 export const MAXIMUM_CONTENT_WIDTH = 640;
 
 export const PRESSED_OPACITY = 0.65;
-export const DISABLED_OPACITY = 0.4;
+export const DISABLED_OPACITY = 0.5;
 
 export const FONTS = {
   medium: 'Inter_500Medium',

@@ -7,7 +7,7 @@ export interface Field {
   metricLabel?: string;
   /** Distinguishes fields that share a label, such as "area 2". */
   qualifier?: string;
-  /** Follows the unit and says how to measure, such as "one way". */
+  /** Says how to measure, such as "one way". */
   unitNote?: string;
   quantity: Quantity;
   /** A blank field blocks the result (the default), counts as 0, or omits its own results. */

@@ -18,3 +18,16 @@ export function joinWithAnd(items: string[]): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Keeps each number in a sentence on the same line as the unit after it. */
+export function bindUnits(sentence: string): string {
+  return sentence.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+}
+
+const UNBREAKABLE_NUMBER_LENGTH = 15;
+
+/** Lets a number that is too long for one line break after a separator, not inside a group. */
+export function allowGroupBreaks(numberText: string): string {
+  if (numberText.length <= UNBREAKABLE_NUMBER_LENGTH) return numberText;
+  return numberText.replace(/\D(?=\d{3})/g, '$&\u200b');
+}

@@ -1,11 +1,12 @@
-// Upper bounds on advances in Inter SemiBold, as fractions of the font size.
-const DIGIT_ADVANCE = 0.65;
-const PUNCTUATION_ADVANCE = 0.32;
+// Typical advances in Inter SemiBold, as fractions of the font size.
+const WIDE_ADVANCE = 0.65;
+const NARROW_ADVANCE = 0.35;
+const NARROW_CHARACTERS = /[.,:\sfilrt′]/g;
 
 /** Estimates the width of mostly numeric `text` at `fontSize`, without a layout pass. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  const glyphCount = text.replace(/[.,:\s]/g, '').length;
-  return (glyphCount * DIGIT_ADVANCE + (text.length - glyphCount) * PUNCTUATION_ADVANCE) * fontSize;
+  const wideCount = text.replace(NARROW_CHARACTERS, '').length;
+  return (wideCount * WIDE_ADVANCE + (text.length - wideCount) * NARROW_ADVANCE) * fontSize;
 }
 
 /** Returns the largest size up to `maximumSize` at which `text` fits `width`. */

@@ -37,13 +37,21 @@ export const SCREEN_SCENES = {
   'history-select-none': defineScene(SAMPLES, ['History', 'Select']),
   'history-select-one': defineScene(SAMPLES, ['History', 'Select', ASPHALT_ROW]),
   'history-select-all': defineScene(SAMPLES, ['History', 'Select', 'Select all']),
+  'history-totals-dialog': { query: SAMPLES, act: async (app) => {
+    await app.press('History', 'Select', 'Select all');
+    await app.getControl('Select none').waitFor();
+    if (await app.getControl('Show all 5').isVisible()) await app.press('Show all 5');
+  } },
   'share-options': defineScene(SAMPLES, ['History', 'Select', 'Select all', 'Share']),
   'share-over-limit': defineScene('samples=201', ['History', 'Select', 'Select all', 'Share']),
   'share-progress': defineScene(`${SAMPLES}&fault=share`, ['History', ASPHALT_ROW, 'Share', 'Spreadsheet (CSV)']),
   'share-failed': defineScene(`${SAMPLES}&fault=share`, ['History', 'Select', 'Select all', 'Share', 'Text']),
   'detail-asphalt': defineScene(SAMPLES, ['History', ASPHALT_ROW], FULL_LENGTH),
   'detail-trench-metric': defineScene(SAMPLES, ['History', '200 yd³ bank', 'Metric'], FULL_LENGTH),
-  'detail-note': defineScene(SAMPLES, ['History', '9 trucks', 'Note'], { hasKeypad: true }),
+  'detail-note': { query: SAMPLES, hasKeypad: true, act: async (app) => {
+    await app.press('History', '9 trucks');
+    await app.fill({ Note: 'Haul to the north stockpile' });
+  } },
   'detail-unreadable': defineScene(`${SAMPLES}&fault=corrupt`, ['History', ASPHALT_ROW]),
   settings: defineScene('', ['Settings'], FULL_LENGTH),
   'settings-density': defineScene('', ['Settings', 'Subbase'], { hasKeypad: true }),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import type { Figure } from '@/types/report';
-import { getUnitSeparator } from '@/utils/text';
+import { allowGroupBreaks, getUnitSeparator } from '@/utils/text';
 
 interface Props {
   figure: Figure;
@@ -13,7 +13,7 @@ interface Props {
 export function FigureText({ figure, style }: Props): ReactElement {
   return (
     <AppText variant="result" style={style}>
-      {figure.text}
+      {allowGroupBreaks(figure.text)}
       <AppText color="secondaryText">{getUnitSeparator(figure.unit) + figure.unit}</AppText>
     </AppText>
   );

@@ -4,7 +4,7 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import { PINNED_FONT_SCALE_LIMIT, TYPOGRAPHY } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 import type { Figure } from '@/types/report';
-import { getUnitSeparator } from '@/utils/text';
+import { allowGroupBreaks, getUnitSeparator } from '@/utils/text';
 import { estimateTextWidth } from '@/utils/textWidth';
 
 const MINIMUM_FONT_SIZE = 16;
@@ -50,7 +50,7 @@ export function MainFigure(props: Props): ReactElement {
       maxFontSizeMultiplier={PINNED_FONT_SCALE_LIMIT}
       style={sizeStyles.figure}
     >
-      {figure.text}
+      {allowGroupBreaks(figure.text)}
       <AppText variant="strong" color={unitColor} style={sizeStyles.unit}>
         {unitText}
       </AppText>

@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { type Tone, TONES } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
 import type { Notice } from '@/types/report';
+import { bindUnits } from '@/utils/text';
 
 const NOTICE_STYLES: Record<Notice['tone'], Tone & { icon: IconName }> = {
   info: { ...TONES.tinted, icon: 'information-outline' },
@@ -31,7 +32,7 @@ export function NoticeBanner({ notice }: Props): ReactElement {
           </AppText>
         )}
         <AppText color={content} style={styles.message}>
-          {notice.message}
+          {bindUnits(notice.message)}
         </AppText>
       </View>
     </View>

@@ -5,7 +5,7 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import { SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
 import type { ReportRow } from '@/types/report';
-import { joinFigure } from '@/utils/text';
+import { allowGroupBreaks, joinFigure } from '@/utils/text';
 import { FigureText } from './FigureText';
 
 /** The screen width that one character of a row takes on average, padding included. */
@@ -20,14 +20,14 @@ interface Props {
 export function ReportRowView({ row, hasDivider }: Props): ReactElement {
   const { label, caption, figure, alternate } = row;
   const styles = useStyles();
-  const { width, fontScale } = useScreenSize();
+  const { width, fontScale, hasLargeText } = useScreenSize();
   const alternateText = alternate ? joinFigure(alternate) : '';
   const characterCount = label.length + alternateText.length + joinFigure(figure).length;
   const isStacked = characterCount * WIDTH_PER_CHARACTER * fontScale > width;
 
   return (
     <View accessible style={[styles.row, hasDivider && styles.divided]}>
-      <View style={styles.label}>
+      <View style={[styles.label, !hasLargeText && styles.wrappingLabel]}>
         <AppText color="secondaryText">{label}</AppText>
         {caption !== undefined && (
           <AppText variant="label" color="secondaryText" style={styles.caption}>
@@ -40,7 +40,7 @@ export function ReportRowView({ row, hasDivider }: Props): ReactElement {
         {alternate && !isStacked && <View style={styles.dot} />}
         {alternate && (
           <AppText variant="label" color="secondaryText" style={styles.value}>
-            {alternateText}
+            {joinFigure({ ...alternate, text: allowGroupBreaks(alternate.text) })}
           </AppText>
         )}
       </View>
@@ -57,8 +57,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 11,
   },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  label: { flexGrow: 1, flexShrink: 1 },
   // A long label wraps beside its value until it is down to this basis.
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  wrappingLabel: { flexBasis: '35%' },
   caption: { fontSize: 12 },
   values: { flexShrink: 1, marginLeft: 'auto' },
   inlineValues: { flexDirection: 'row-reverse', alignItems: 'center', gap: 6 },

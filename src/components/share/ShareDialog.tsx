@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
+import { InlineMessage } from '@/components/shared/InlineMessage';
 import { InputBox } from '@/components/shared/InputBox';
 import { ProgressBar } from '@/components/shared/ProgressBar';
-import { MAXIMUM_SHEET_ENTRIES } from '@/services/export/exportSheet';
-import { MAXIMUM_TEXT_ENTRIES } from '@/services/export/shareEntries';
+import { MAXIMUM_DOCUMENT_ENTRIES } from '@/services/export/shareEntries';
 import { layout } from '@/theme/layout';
 import type { CalcEntry } from '@/types/storage';
 import { formatCalculationCount } from '@/utils/formatCount';
@@ -31,11 +31,7 @@ export function ShareDialog(props: Props): ReactElement {
     onFinish: onClose,
   });
   const entryCount = entries.length;
-
-  function describeLimit(subject: string, limit: number): string | undefined {
-    if (entryCount <= limit) return undefined;
-    return `${subject} takes up to ${limit} calculations. Select fewer, or use the spreadsheet.`;
-  }
+  const isOverLimit = entryCount > MAXIMUM_DOCUMENT_ENTRIES;
 
   return (
     <Dialog
@@ -45,8 +41,15 @@ export function ShareDialog(props: Props): ReactElement {
     >
       {doneCount === null ? (
         <>
+          {isOverLimit && (
+            <InlineMessage
+              kind="warning"
+              message={`Text and PDF take up to ${MAXIMUM_DOCUMENT_ENTRIES} calculations. Select fewer, or use the spreadsheet.`}
+            />
+          )}
           <InputBox
             label="Title"
+            labelNote="PDF heading and file name"
             placeholder="Optional"
             value={title}
             onChangeText={onChangeTitle}
@@ -56,14 +59,14 @@ export function ShareDialog(props: Props): ReactElement {
             label="Text"
             icon="message-text-outline"
             description="For a message to the plant"
-            unavailableReason={describeLimit('A message', MAXIMUM_TEXT_ENTRIES)}
+            isDisabled={isOverLimit}
             onPress={() => startShare('text')}
           />
           <ShareOption
             label="PDF sheet"
             icon="file-document-outline"
             description="With diagrams and formulas"
-            unavailableReason={describeLimit('A PDF', MAXIMUM_SHEET_ENTRIES)}
+            isDisabled={isOverLimit}
             onPress={() => startShare('pdf')}
           />
           <ShareOption
@@ -73,12 +76,12 @@ export function ShareDialog(props: Props): ReactElement {
             onPress={() => startShare('csv')}
           />
           <AppText variant="label" color="secondaryText" style={layout.centeredText}>
-            {`Shared in ${formatter.unitSystem} units. The title heads the PDF and names the file.`}
+            {`Shared in ${formatter.unitSystem} units.`}
           </AppText>
         </>
       ) : (
         <ProgressBar
-          label={doneCount < entryCount ? 'Preparing…' : 'Opening the share sheet…'}
+          label={doneCount < entryCount ? 'Preparing…' : 'Almost ready…'}
           doneCount={doneCount}
           totalCount={entryCount}
         />

@@ -12,43 +12,33 @@ interface Props {
   label: string;
   icon: IconName;
   description: string;
-  /** Disables the option and says why. */
-  unavailableReason?: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 export function ShareOption(props: Props): ReactElement {
-  const { label, icon, description, unavailableReason, onPress } = props;
+  const { label, icon, description, isDisabled, onPress } = props;
   const { colors } = usePalette();
-  const isUnavailable = unavailableReason !== undefined;
   return (
-    <View style={styles.container}>
-      <Touchable
-        role="button"
-        aria-label={label}
-        accessibilityHint={description}
-        disabled={isUnavailable}
-        onPress={onPress}
-        style={[layout.row, styles.option]}
-      >
-        <IconCircle name={icon} color={colors.accent} tint={colors.accentTint} size={44} />
-        <View style={layout.fill}>
-          <AppText variant="button">{label}</AppText>
-          <AppText variant="label" color="secondaryText">
-            {description}
-          </AppText>
-        </View>
-      </Touchable>
-      {isUnavailable && (
-        <AppText variant="label" color="warning">
-          {unavailableReason}
+    <Touchable
+      role="button"
+      aria-label={label}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[layout.row, styles.option]}
+    >
+      <IconCircle name={icon} color={colors.accent} tint={colors.accentTint} size={44} />
+      <View style={layout.fill}>
+        <AppText variant="button">{label}</AppText>
+        <AppText variant="label" color="secondaryText">
+          {description}
         </AppText>
-      )}
-    </View>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
   option: { minHeight: TOUCH_TARGET, gap: SPACING.md },
 });

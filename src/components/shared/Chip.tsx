@@ -1,5 +1,5 @@
-import { type ReactElement, useContext } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { type LayoutRectangle, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { type ToneName, TONES } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
@@ -27,12 +27,19 @@ export function Chip(props: Props): ReactElement {
   const { fill, content } = TONES[isChecked ? 'accent' : (props.tone ?? 'card')];
   const backgroundColor = usePalette().colors[fill];
   const revealChip = useContext(RevealChipContext);
+  const isRevealable = revealChip !== null && isChecked !== undefined;
+  const [chipLayout, setChipLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (isChecked && chipLayout) revealChip?.(chipLayout);
+  }, [isChecked, chipLayout, revealChip]);
+
   return (
     <Touchable
       role={role}
       aria-label={accessibleName}
       aria-checked={isChecked}
-      onLayout={revealChip && ((event) => isChecked && revealChip(event))}
+      onLayout={isRevealable ? ({ nativeEvent }) => setChipLayout(nativeEvent.layout) : undefined}
       onPress={() => onPress?.()}
       style={[styles.chip, icon && styles.withIcon, { backgroundColor }, style]}
     >
@@ -49,12 +56,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
-  withIcon: { paddingLeft: 10, paddingRight: SPACING.md },
+  withIcon: { gap: 2, paddingLeft: SPACING.sm, paddingRight: 11 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

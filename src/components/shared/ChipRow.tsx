@@ -1,50 +1,56 @@
-import { createContext, type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
-import { SCREEN_PADDING } from '@/theme/layout';
-import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import { layout, SCREEN_PADDING } from '@/theme/layout';
+import { MAXIMUM_CONTENT_WIDTH, TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { Icon } from './Icon';
+import { ScrollChevron } from './ScrollChevron';
 import { CARD_PADDING } from './SurfaceCard';
-import { Touchable } from './Touchable';
 
-/** The `onLayout` handler with which a checked chip asks its row to scroll it into view. */
-export const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(
-  undefined,
-);
-
-/** A chip that ends beyond this is out of view on the narrowest phone. */
-const VISIBLE_WIDTH = 300;
-/** The chevron's target is its own width plus the faded strip beside it. */
-const FADE_WIDTH = 16;
+/** Lets a checked chip ask its row to scroll it into view. */
+export const RevealChipContext = createContext<((chip: LayoutRectangle) => void) | null>(null);
 
 interface Props extends PropsWithChildren {
   /** What the row lies on. The chips scroll through its padding to its edge. */
   surface: 'card' | 'background';
 }
 
-/** A scrolling row. A chevron marks hidden chips, because the last visible one can end flush. */
+/** A row that scrolls on a phone and wraps on a tablet. */
 export function ChipRow({ surface, children }: Props): ReactElement {
   const backgroundColor = usePalette().colors[surface];
+  const { width } = useScreenSize();
   const padding = surface === 'card' ? CARD_PADDING : SCREEN_PADDING;
-  const [hasHiddenChips, setHasHiddenChips] = useState(false);
+  const rowWidth = surface === 'card' ? width - 2 * SCREEN_PADDING : width;
   const scrollViewRef = useRef<ScrollView>(null);
-  const metricsRef = useRef({ rowWidth: Infinity, contentWidth: 0, scrollOffset: 0 });
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
 
-  function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
-    const { rowWidth, contentWidth, scrollOffset } = Object.assign(metricsRef.current, changes);
-    setHasHiddenChips(contentWidth - padding > rowWidth + scrollOffset);
+  const revealChip = useCallback(
+    (chip: LayoutRectangle) => {
+      const isVisibleUnscrolled = chip.x + chip.width <= rowWidth - TOUCH_TARGET;
+      const centeredOffset = chip.x - (rowWidth - chip.width) / 2;
+      scrollViewRef.current?.scrollTo({
+        x: isVisibleUnscrolled ? 0 : centeredOffset,
+        animated: false,
+      });
+    },
+    [rowWidth],
+  );
+
+  function scrollByPage(direction: 1 | -1): void {
+    scrollViewRef.current?.scrollTo({
+      x: scrollOffset + direction * (rowWidth - 2 * TOUCH_TARGET),
+    });
   }
 
-  function scrollForward(): void {
-    const { scrollOffset, rowWidth } = metricsRef.current;
-    scrollViewRef.current?.scrollTo({ x: scrollOffset + rowWidth - 2 * TOUCH_TARGET });
-  }
-
-  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.x + layout.width < VISIBLE_WIDTH) return;
-    scrollViewRef.current?.scrollTo({ x: layout.x - VISIBLE_WIDTH / 2, animated: false });
-  }
-
+  if (width >= MAXIMUM_CONTENT_WIDTH) return <View style={layout.wrappingRow}>{children}</View>;
   return (
     <View style={{ marginHorizontal: -padding }}>
       <ScrollView
@@ -53,37 +59,30 @@ export function ChipRow({ surface, children }: Props): ReactElement {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={16}
-        onLayout={({ nativeEvent }) => updateMetrics({ rowWidth: nativeEvent.layout.width })}
-        onContentSizeChange={(contentWidth) => updateMetrics({ contentWidth })}
-        onScroll={({ nativeEvent }) => updateMetrics({ scrollOffset: nativeEvent.contentOffset.x })}
+        onContentSizeChange={setContentWidth}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
         contentContainerStyle={[styles.content, { paddingHorizontal: padding }]}
       >
         <RevealChipContext value={revealChip}>{children}</RevealChipContext>
       </ScrollView>
-      {hasHiddenChips && (
-        <Touchable
-          role="button"
-          aria-label="Show more"
-          hitSlop={{ left: FADE_WIDTH }}
-          onPress={scrollForward}
-          style={[styles.chevron, { backgroundColor, boxShadow: `-8px 0 8px ${backgroundColor}` }]}
-        >
-          <Icon name="chevron-right" color="secondaryText" />
-        </Touchable>
+      {scrollOffset > padding && (
+        <ScrollChevron
+          side="left"
+          backgroundColor={backgroundColor}
+          onPress={() => scrollByPage(-1)}
+        />
+      )}
+      {contentWidth - scrollOffset - rowWidth > padding && (
+        <ScrollChevron
+          side="right"
+          backgroundColor={backgroundColor}
+          onPress={() => scrollByPage(1)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm },
-  chevron: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: TOUCH_TARGET - FADE_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  content: { flexGrow: 1, gap: 6 },
 });

@@ -8,17 +8,27 @@ import { Icon } from './Icon';
 interface Props {
   kind: 'error' | 'warning';
   message: string;
+  /** The field's label, shown unless `message` already names it. */
+  subject?: string;
 }
 
 /** A line under a field. Screen readers announce it once typing pauses. */
-export function InlineMessage({ kind, message }: Props): ReactElement {
+export function InlineMessage({ kind, message, subject = '' }: Props): ReactElement {
   useSettledEffect(message, announceText);
+  const namesSubject = message.toLowerCase().includes(subject.toLowerCase());
   return (
-    <View style={layout.row}>
+    <View accessible style={layout.row}>
       <Icon name={kind === 'error' ? 'alert-circle-outline' : 'lightbulb-outline'} color={kind} />
-      <AppText variant="chip" color={kind} style={layout.fill}>
-        {message}
-      </AppText>
+      <View style={layout.fill}>
+        {!namesSubject && (
+          <AppText variant="label" color={kind}>
+            {subject}
+          </AppText>
+        )}
+        <AppText variant="chip" color={kind}>
+          {message}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -1,9 +1,14 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useTextSelection } from '@/hooks/useTextSelection';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/theme/metrics';
 import { createThemedStyles, usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { InputLabel } from './InputLabel';
+
+/** Fits a value and the smaller placeholder alike, so that the box never resizes. */
+const TEXT_ROW_HEIGHT = 31;
 
 export type TextEdit = (text: string, isAllSelected: boolean) => string;
 
@@ -17,6 +22,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Stands opposite the label, such as a character count. */
+  labelNote?: string;
   prefix?: string;
   suffix?: string;
   /** A line under the text, such as the station that it reads as. */
@@ -29,9 +36,21 @@ export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'
 
 /** A labelled text input. The whole box is its touch target. */
 export function InputBox(props: InputBoxProps): ReactElement {
-  const { label, prefix, suffix, caption, mark, onFocusChange, ref, style, ...inputProps } = props;
+  const {
+    label,
+    labelNote,
+    prefix,
+    suffix,
+    caption,
+    mark,
+    onFocusChange,
+    ref,
+    style,
+    ...inputProps
+  } = props;
   const styles = useStyles();
   const { colors, scheme } = usePalette();
+  const { fontScale } = useScreenSize();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
@@ -72,10 +91,8 @@ export function InputBox(props: InputBoxProps): ReactElement {
         isError && styles.error,
       ]}
     >
-      <AppText aria-hidden variant="label" color={isError ? 'error' : focusColor}>
-        {label}
-      </AppText>
-      <View style={styles.row}>
+      <InputLabel label={label} note={labelNote} color={isError ? 'error' : focusColor} />
+      <View style={[styles.row, { minHeight: TEXT_ROW_HEIGHT * fontScale }]}>
         {prefix !== undefined && (
           <AppText aria-hidden variant="input" color="secondaryText">
             {prefix}
@@ -133,7 +150,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.errorTint,
     boxShadow: `inset 0 0 0 1px ${colors.error}`,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 31 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   input: {
     ...TYPOGRAPHY.button,
     flex: 1,

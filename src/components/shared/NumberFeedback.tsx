@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppStores } from '@/hooks/useAppStores';
+import { useAppStores, useSettings } from '@/hooks/useAppStores';
 import { useSettledValue } from '@/hooks/useSettledValue';
 import { createTypedField } from '@/services/drafts/fieldDrafts';
-import { findFieldHint } from '@/services/drafts/validateField';
+import { findFieldHint, getFieldLabel } from '@/services/drafts/validateField';
 import { layout } from '@/theme/layout';
 import type { FieldDraft, TypedFieldDraft } from '@/types/draft';
 import type { Field } from '@/types/form';
@@ -27,11 +27,17 @@ function formatReading(field: Field, { text, unitSystem }: TypedFieldDraft): str
 /** A field's error with the readings of an ambiguous number, or else its hint. */
 export function NumberFeedback({ field, fieldDraft, error, onChange }: Props): ReactElement | null {
   const { locale } = useAppStores();
+  const label = getFieldLabel(
+    field,
+    useSettings((state) => state.unitSystem),
+  );
   // The hint waits for a pause, so that it does not flash at "14" on the way to "145".
   const hint = useSettledValue(findFieldHint(field, fieldDraft));
 
   if (error === undefined) {
-    return hint === undefined ? null : <InlineMessage kind="warning" message={hint} />;
+    return hint === undefined ? null : (
+      <InlineMessage kind="warning" message={hint} subject={label} />
+    );
   }
   const readings =
     fieldDraft?.source === 'typed' && fieldDraft.parsed.status === 'ambiguous'
@@ -41,7 +47,7 @@ export function NumberFeedback({ field, fieldDraft, error, onChange }: Props): R
       : [];
   return (
     <>
-      <InlineMessage kind="error" message={error} />
+      <InlineMessage kind="error" message={error} subject={label} />
       {readings.length > 0 && (
         <View style={layout.wrappingRow}>
           {readings.map((reading) => (

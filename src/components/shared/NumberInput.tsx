@@ -42,7 +42,6 @@ export function NumberInput(props: Props): ReactElement {
   const fittedSize = fitFontSize(text, inputWidth / fontScale, TYPOGRAPHY.input.fontSize);
   const blankMark = isRequired && text === '' ? 'needed' : undefined;
   const spokenUnit = label.endsWith(` ${unit.spokenName}`) ? undefined : unit.spokenName;
-  const suffix = [currencySymbol + unit.symbol, field.unitNote].filter(Boolean).join(' ');
 
   return (
     <InputBox
@@ -50,7 +49,8 @@ export function NumberInput(props: Props): ReactElement {
       aria-label={[label, field.qualifier, field.unitNote, spokenUnit].filter(Boolean).join(', ')}
       accessibilityHint={error ?? field.help}
       prefix={unit.prefix}
-      suffix={suffix}
+      labelNote={field.unitNote}
+      suffix={currencySymbol + unit.symbol}
       caption={formatStationCaption(props)}
       mark={error === undefined ? blankMark : 'error'}
       placeholder={isRequired ? 'Needed' : 'Optional'}

@@ -21,7 +21,10 @@ interface Props extends PropsWithChildren {
 export function ScreenFooter(props: Props): ReactElement {
   const { fill = 'card', isSticky = false, contentStyle, children } = props;
   const { colors } = usePalette();
-  const surface = { backgroundColor: colors[fill], boxShadow: `0 -2px 10px ${colors.shadow}` };
+  const surface = {
+    backgroundColor: colors[fill],
+    boxShadow: `0 -1px 0 ${colors.divider}, 0 -2px 10px ${colors.shadow}`,
+  };
   const paddingBottom = useSafeAreaInsets().bottom;
   const publishHeight = usePublishFooterHeight();
   const isFocused = useIsFocused();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
-import { TONES } from '@/theme/tones';
+import { type ToneName, TONES } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -16,12 +16,13 @@ interface Props {
   message: string;
   actionLabel: string;
   onAction: () => void;
+  actionTone?: ToneName;
   isProblem?: boolean;
 }
 
 /** Fills a screen that has nothing else to show, and says what to do next. */
 export function StatePanel(props: Props): ReactElement {
-  const { icon, title, message, actionLabel, onAction, isProblem } = props;
+  const { icon, title, message, actionLabel, onAction, actionTone, isProblem } = props;
   const { colors } = usePalette();
   const { fill, content } = TONES[isProblem ? 'warning' : 'tinted'];
   return (
@@ -37,7 +38,12 @@ export function StatePanel(props: Props): ReactElement {
         <AppText color="secondaryText" style={layout.centeredText}>
           {message}
         </AppText>
-        <ActionButton label={actionLabel} onPress={onAction} style={styles.action} />
+        <ActionButton
+          label={actionLabel}
+          tone={actionTone}
+          onPress={onAction}
+          style={styles.action}
+        />
       </SurfaceCard>
     </ScrollView>
   );

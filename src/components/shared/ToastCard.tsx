@@ -24,7 +24,7 @@ export function ToastCard({ message, isError, action }: Props): ReactElement {
   return (
     <View style={layout.column}>
       <FontScaleLimit>
-        <View style={[layout.row, styles.toast]}>
+        <View style={[layout.row, styles.toast, isError && styles.errorToast]}>
           {isError && <Icon name="alert-circle-outline" color="toastError" />}
           <AppText color="onFooter" style={styles.message}>
             {message}
@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.toastBorder,
     backgroundColor: colors.toast,
   },
+  errorToast: { borderWidth: 2, borderColor: colors.toastError },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: {
     minHeight: TOUCH_TARGET,

@@ -35,7 +35,7 @@ export function HistoryScreen(): ReactElement {
         <StatePanel
           icon="history"
           title="No calculations yet"
-          message="Results are saved here automatically, ready to total and share."
+          message="A result is kept here when you tap Save or leave its calculator."
           actionLabel="Go to Home"
           onAction={goHome}
         />
@@ -85,7 +85,12 @@ export function HistoryScreen(): ReactElement {
         onPress={selection.endSelection}
       />
     ),
-    trailingActions: <Chip label="Select all" onPress={() => selection.selectAll(list.filter)} />,
+    trailingActions:
+      selectedEntries.size === list.entryCount ? (
+        <Chip label="Select none" onPress={selection.startSelection} />
+      ) : (
+        <Chip label="Select all" onPress={() => selection.selectAll(list.filter)} />
+      ),
   };
 
   return (

@@ -40,6 +40,7 @@ export function HistoryDetailScreen({ route }: Props): ReactElement {
           title="This entry cannot be read"
           message={`It was saved as “${row.headline}”, and is kept until you delete it.`}
           actionLabel="Delete"
+          actionTone="destructive"
           onAction={deleteEntry}
         />
       ) : (

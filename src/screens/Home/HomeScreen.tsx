@@ -5,6 +5,7 @@ import { useArtworkColors } from '@/components/artwork/useArtworkColors';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { MODULE_IDS } from '@/services/calculators';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
@@ -13,6 +14,7 @@ import { ModuleTile } from './components/ModuleTile';
 
 export function HomeScreen(): ReactElement {
   const { openScreen } = useScreenNavigation();
+  const { isNarrow } = useScreenSize();
   const statusBarStyle = {
     height: useSafeAreaInsets().top,
     backgroundColor: useArtworkColors().sky,
@@ -22,7 +24,7 @@ export function HomeScreen(): ReactElement {
       <View style={statusBarStyle} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <HomeBanner />
-        <View style={[layout.column, styles.tiles]}>
+        <View style={[layout.column, styles.tiles, isNarrow && styles.narrowTiles]}>
           {MODULE_IDS.map((module, index) => (
             <ModuleTile
               key={module}
@@ -53,7 +55,8 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingBottom: SPACING.md },
+  narrowTiles: { gap: SPACING.sm },
   tiles: {
     flexGrow: 1,
     flexDirection: 'row',

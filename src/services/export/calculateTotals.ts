@@ -2,7 +2,10 @@ import { CUSTOM_MATERIAL } from '@/services/presets';
 import { formatInputText } from '@/services/calculators/shared/rows';
 import type { Calculation } from '@/types/calculation';
 import type { Figure, ReportRow } from '@/types/report';
+import { formatCount } from '@/utils/formatCount';
 import type { Formatter } from '@/utils/formatter';
+
+const COST_ORDER = 4;
 
 /** One quantity of one entry. Terms with the same label are like quantities. */
 interface Term {
@@ -27,7 +30,7 @@ function listTerms(calculation: Calculation, formatter: Formatter): Term[] {
   const currency = String(inputs.currency);
   const cost: Term = {
     label: `Cost in ${currency}`,
-    order: 4,
+    order: COST_ORDER,
     value: outputs.cost,
     format: (sum) => formatter.formatMoney(sum, currency),
   };
@@ -51,12 +54,24 @@ function listTerms(calculation: Calculation, formatter: Formatter): Term[] {
 
 /** Sums the unrounded like quantities of `calculations`, and formats each sum once. */
 export function calculateTotals(calculations: Calculation[], formatter: Formatter): ReportRow[] {
+  const terms = calculations.flatMap((calculation) => listTerms(calculation, formatter));
   const totals = new Map<string, Term & { value: number }>();
-  for (const term of calculations.flatMap((calculation) => listTerms(calculation, formatter))) {
+  for (const term of terms) {
     if (term.value === undefined) continue;
     totals.set(term.label, { ...term, value: term.value + (totals.get(term.label)?.value ?? 0) });
   }
+
+  // Only a cost can be absent.
+  const unpricedCount = terms.filter((term) => term.value === undefined).length;
+  const costCaption =
+    unpricedCount > 0
+      ? `${formatCount(unpricedCount, formatter.locale)} with no price left out`
+      : undefined;
   return [...totals.values()]
     .sort((first, second) => first.order - second.order)
-    .map(({ label, value, format }) => ({ label, figure: format(value) }));
+    .map(({ label, order, value, format }) => ({
+      label,
+      figure: format(value),
+      caption: order === COST_ORDER ? costCaption : undefined,
+    }));
 }

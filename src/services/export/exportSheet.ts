@@ -17,8 +17,6 @@ import { renderDrawing } from './renderDrawing';
 import { renderSheetStyles } from './renderSheetStyles';
 import type { ExportRequest } from './types';
 
-export const MAXIMUM_SHEET_ENTRIES = 200;
-
 /** The regions whose paper size is US Letter in Unicode CLDR. */
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 const LETTER_PAGE: PageLayout = { width: 612, height: 792, margin: 42 };

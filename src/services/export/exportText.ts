@@ -1,5 +1,5 @@
 import { buildReport } from '@/services/reports/buildReport';
-import { formatReportText, formatRowText } from '@/services/reports/formatReportText';
+import { formatReportText, formatResultRowText } from '@/services/reports/formatReportText';
 import { formatCalculationCount } from '@/utils/formatCount';
 import { mapInBatches } from '@/utils/mapInBatches';
 import { calculateTotals } from './calculateTotals';
@@ -21,7 +21,7 @@ export async function exportText({
   const totals = entries.length > 1 ? calculateTotals(entries, formatter) : [];
   if (totals.length > 0) {
     const heading = `Totals of ${formatCalculationCount(entries.length, formatter.locale)}`;
-    blocks.unshift([heading, ...totals.map(formatRowText)].join('\n'));
+    blocks.unshift([heading, ...totals.map(formatResultRowText)].join('\n'));
   }
   return blocks.join(ENTRY_SEPARATOR);
 }

@@ -7,8 +7,8 @@ import type { ExportRequest } from './types';
 
 export type ShareFormat = 'text' | 'pdf' | 'csv';
 
-/** Android passes shared text through a 1 MB buffer; 200 plain entries stay well inside it. */
-export const MAXIMUM_TEXT_ENTRIES = 200;
+/** For text and PDF. It bounds the print time, and Android passes text through a 1 MB buffer. */
+export const MAXIMUM_DOCUMENT_ENTRIES = 200;
 
 const MAXIMUM_FILE_TITLE_LENGTH = 50;
 

@@ -7,7 +7,7 @@ import type { FormulaEntry } from './types';
 
 const STATIONS_FORMULA: FormulaEntry = {
   title: 'Stations',
-  equations: ['distance = |end station − start station|'],
+  equations: ['distance = larger station − smaller station'],
   terms: 'Station 12+38.28 is 1,238.28 ft along the line. Metric chainage 2+340 is 2,340 m.',
   example: '12+38.28 to 16+56.85 is 418.57 ft.',
   isUsed: (values) => 'startStation' in values,

@@ -34,7 +34,8 @@ const ORDER_FORMULAS: FormulaEntry[] = [
   {
     title: 'Price',
     equations: ['cost = tonnage × price'],
-    terms: 'The tonnage includes waste. The price is per ton, or per tonne in metric.',
+    terms:
+      'The tonnage is unrounded and includes waste. The price is per ton, or per tonne in metric.',
     example: '145.00 tons at 85 a ton cost 12,325.00.',
     isUsed: (values) => 'cost' in values,
   },

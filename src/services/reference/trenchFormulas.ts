@@ -51,7 +51,7 @@ export const TRENCH_FORMULAS: FormulaEntry[] = [
       'left over = (pipe + bedding out to the walls) × (1 + swell ÷ 100)',
     ],
     terms:
-      'OD is the pipe’s outside diameter. Bedding comes up to the middle of the pipe. “Out to the walls” uses the real section in place of the bottom width.',
+      'OD is the pipe’s outside diameter. Bedding comes up to the middle of the pipe. “Out to the walls” uses the real section in place of the bottom width, and that extra bedding comes out of the backfill.',
     example:
       'In 100 ft × 3 ft × 6 ft, a 12 in pipe on 6 in takes 2.91 yd³, with 9.66 yd³ of bedding and 54.10 yd³ of backfill. At 25% swell, 15.71 yd³ is left over.',
     isUsed: (values) => 'leftoverVolume' in values,

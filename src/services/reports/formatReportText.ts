@@ -7,7 +7,7 @@ function spellOutMassUnits(text: string): string {
   return text.replace(/(\d) (tons?)\b/g, '$1 US $2').replace(/(\d) t\b/g, '$1 metric tonnes');
 }
 
-export function formatRowText({ label, figure, alternate }: ReportRow): string {
+function formatRowText({ label, figure, alternate }: ReportRow): string {
   const alternateText = alternate ? ` (${joinFigure(alternate)})` : '';
   // A figure without a unit can be a name that the user typed.
   const figureText = figure.unit === '' ? figure.text : spellOutMassUnits(joinFigure(figure));
@@ -15,7 +15,7 @@ export function formatRowText({ label, figure, alternate }: ReportRow): string {
 }
 
 /** Keeps the caption, which states the condition under which the figure holds. */
-function formatResultRowText(row: ReportRow): string {
+export function formatResultRowText(row: ReportRow): string {
   return row.caption ? `${formatRowText(row)}, ${row.caption}` : formatRowText(row);
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setChoices } from '@/services/drafts/fieldDrafts';
 import {
   expectHistoryRows,
   getHistoryRows,
@@ -48,6 +49,12 @@ describe('with three entries', () => {
     await selectAllEntries(3);
     await fireEvent.press(getHistoryRows()[0]);
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('Select none replaces Select all once everything is selected', async () => {
+    await selectAllEntries(3);
+    await pressControls('Select none');
+    expect(screen.getByText('0 selected')).toBeOnTheScreen();
   });
 
   test('Select all under a second filter adds to the selection', async () => {
@@ -165,6 +172,20 @@ describe('totals', () => {
     await selectAllEntries(3);
     expect(screen.getByText('835.20 tons')).toBeOnTheScreen();
     expect(screen.getByText(/Unreadable entries are left out/)).toBeOnTheScreen();
+  });
+
+  test('that do not fit the footer open in a dialog', async () => {
+    const pricedRow = createSavedRow(SAMPLE_DRAFTS.asphaltWithGroups);
+    const gravelDraft = setChoices(SAMPLE_DRAFTS.base, {
+      materialId: 'gravel',
+      materialName: 'Gravel',
+    });
+    const otherDrafts = [SAMPLE_DRAFTS.base, gravelDraft, SAMPLE_DRAFTS.trench];
+    await openHistory([pricedRow, ...otherDrafts.map((draft) => createSavedRow(draft))]);
+    await selectAllEntries(4);
+    expect(screen.queryByText(/^Cost in/)).toBeNull();
+    await fireEvent.press(screen.getByRole('button', { name: /^Show all/ }));
+    expect(screen.getAllByText(/^Cost in/)[0]).toBeOnTheScreen();
   });
 
   test('say that a grade has nothing to total', async () => {

@@ -140,7 +140,7 @@ test('201 selected entries are too many for a PDF, but not for a spreadsheet', a
   await openHistory(createNumberedRows(201));
   await selectAllEntries(201);
   await pressControls('Share');
-  expect(screen.getByText(/A PDF takes up to 200 calculations/)).toBeOnTheScreen();
+  expect(screen.getByText(/Text and PDF take up to 200 calculations/)).toBeOnTheScreen();
   expect(getControl('PDF sheet')).toBeDisabled();
   expect(getControl('Spreadsheet (CSV)')).toBeEnabled();
 });

@@ -32,6 +32,6 @@ export function CalculatorFooter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  compactContent: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, gap: 6 },
+  compactContent: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, gap: SPACING.sm },
   stack: { gap: 10 },
 });

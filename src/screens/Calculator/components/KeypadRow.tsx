@@ -37,13 +37,13 @@ export function KeypadRow(): ReactElement {
           onPress={() => editFocusedText(editText)}
           style={styles.key}
         >
-          <AppText variant="heading" color="onFooter" maxFontSizeMultiplier={1}>
+          <AppText variant="heading" color="onFooter">
             {label}
           </AppText>
         </Touchable>
       ))}
       {keys.length === 0 && (
-        <AppText variant="label" color="footerLabel" maxFontSizeMultiplier={1} style={styles.help}>
+        <AppText variant="label" color="footerLabel" style={styles.help}>
           {field?.help}
         </AppText>
       )}
@@ -58,10 +58,16 @@ export function KeypadRow(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: KEY_GAP,
+  },
   key: {
     flex: 1,
     minWidth: TOUCH_TARGET - KEY_GAP,
+    maxWidth: 2 * TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

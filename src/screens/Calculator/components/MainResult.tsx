@@ -10,11 +10,13 @@ import { describeBlockers } from '@/services/drafts/describeDraft';
 import { evaluateDraft } from '@/services/drafts/evaluateDraft';
 import { getHeadline } from '@/services/reports/buildReport';
 import { SPACING } from '@/theme/metrics';
-import { joinFigure } from '@/utils/text';
+import { bindUnits, joinFigure } from '@/utils/text';
 import { useDraft, useFocus } from '../hooks/useSession';
 
 /** Leaves room for the detail line within the height of the buttons. */
 const COMPACT_FIGURE_SIZE = 28;
+const NARROW_PROMPT_WIDTH = 150;
+const SUFFIX_WIDTH = 34;
 
 interface Props {
   isCompact: boolean;
@@ -35,49 +37,50 @@ export function MainResult({ isCompact, availableWidth }: Props): ReactElement {
     announceText,
   );
 
-  const compactDetail =
-    isCompact && [headline?.suffix, headline?.detail].filter(Boolean).join(' · ');
-  const captionProps = {
-    variant: 'chip',
-    color: 'footerLabel',
-  } as const;
+  const { figure, suffix, detail } = headline ?? {};
+  const compactPromptVariant = availableWidth < NARROW_PROMPT_WIDTH ? 'label' : 'chip';
+  const hasCompactDetail = isCompact && detail !== undefined;
+  const hasCompactSuffix = isCompact && suffix !== undefined;
+
   return (
     <View accessible style={isCompact ? styles.compact : styles.full}>
       {!isCompact && (
         <View style={styles.captions}>
-          <AppText {...captionProps}>{label}</AppText>
-          <AppText {...captionProps}>{headline?.detail}</AppText>
+          <AppText variant="chip" color="footerLabel">
+            {label}
+          </AppText>
+          <AppText variant="chip" color="footerLabel">
+            {detail}
+          </AppText>
         </View>
       )}
-      <View style={styles.figure}>
-        {headline ? (
+      {figure ? (
+        <View style={[styles.figure, !isCompact && styles.fullHeight]}>
           <MainFigure
-            figure={headline.figure}
-            availableWidth={availableWidth}
-            maximumSize={compactDetail ? COMPACT_FIGURE_SIZE : undefined}
+            figure={figure}
+            availableWidth={availableWidth - (hasCompactSuffix ? SUFFIX_WIDTH : 0)}
+            maximumSize={hasCompactDetail ? COMPACT_FIGURE_SIZE : undefined}
             color="onFooter"
             unitColor="highlight"
           />
-        ) : (
-          <AppText
-            variant={isCompact ? 'label' : 'heading'}
-            color="onFooter"
-            maxFontSizeMultiplier={isCompact ? 1 : undefined}
-          >
+          {hasCompactSuffix && (
+            <AppText variant="label" color="footerLabel">
+              {suffix}
+            </AppText>
+          )}
+        </View>
+      ) : (
+        <View style={!isCompact && [styles.fullHeight, styles.prompt]}>
+          <AppText variant={isCompact ? compactPromptVariant : 'heading'} color="onFooter">
             {describeBlockers(draft, focusedKey, formatter.unitSystem)}
           </AppText>
-        )}
-        {!!compactDetail && (
-          <AppText
-            variant="label"
-            color="footerLabel"
-            maxFontSizeMultiplier={1}
-            style={styles.compactDetail}
-          >
-            {compactDetail}
-          </AppText>
-        )}
-      </View>
+        </View>
+      )}
+      {hasCompactDetail && (
+        <AppText variant="label" color="footerLabel" style={styles.compactDetail}>
+          {bindUnits(detail)}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -91,6 +94,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  // The same with a result and without one, so that the footer does not jump.
+  fullHeight: { minHeight: 45 },
+  prompt: { justifyContent: 'center' },
   compactDetail: { marginTop: -2, fontSize: 12 },
-  figure: { minHeight: 45, justifyContent: 'center' },
 });

@@ -9,17 +9,8 @@ import { AppText } from '@/components/shared/AppText';
 import { SurfaceCard } from '@/components/shared/SurfaceCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { layout } from '@/theme/layout';
-import type { ModuleId } from '@/types/calculation';
 import { useLiveReport } from '../hooks/useLiveReport';
 import { useSession } from '../hooks/useSession';
-
-const PLACEHOLDERS: Record<ModuleId, string> = {
-  asphalt: 'Area, volume and loads show here as you type.',
-  base: 'Volumes and tonnage show here as you type.',
-  truck: 'The haul cycle and the fleet show here as you type.',
-  trench: 'The section and its volumes show here as you type.',
-  grade: 'The slope and its angle show here as you type.',
-};
 
 export function ResultCard(): ReactElement {
   const { module } = useSession();
@@ -31,7 +22,7 @@ export function ResultCard(): ReactElement {
       <SurfaceCard>
         <ModuleArtwork module={module} style={styles.artwork} />
         <AppText color="secondaryText" style={layout.centeredText}>
-          {PLACEHOLDERS[module]}
+          Results show here as you type.
         </AppText>
       </SurfaceCard>
     );

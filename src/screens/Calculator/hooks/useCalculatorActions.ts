@@ -51,7 +51,9 @@ export function useCalculatorActions(): CalculatorActions {
 
   function saveResult(): void {
     const outcome = entryStore.getState().saveDraft(module, 'manual');
-    if (outcome.status === 'failed') showErrorToast(SAVE_FAILED_MESSAGE);
+    if (outcome.status === 'failed') {
+      showErrorToast(SAVE_FAILED_MESSAGE, { label: 'Try again', onPress: saveResult });
+    }
     if (!('entryId' in outcome)) return;
 
     const params = { entryId: outcome.entryId, isNoteFocused: true };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/shared/AppText';
 import { SurfaceCard } from '@/components/shared/SurfaceCard';
 import { useAppStores } from '@/hooks/useAppStores';
+import { bindUnits } from '@/utils/text';
 
 const ABOUT_SECTIONS = [
   {
@@ -47,7 +48,7 @@ export function AboutCards(): ReactElement {
           </AppText>
           {paragraphs.map((paragraph) => (
             <AppText key={paragraph} variant="paragraph" color="secondaryText">
-              {paragraph}
+              {bindUnits(paragraph)}
             </AppText>
           ))}
         </SurfaceCard>

@@ -5,6 +5,7 @@ import { SurfaceCard } from '@/components/shared/SurfaceCard';
 import type { FormulaEntry } from '@/services/reference/types';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/usePalette';
+import { bindUnits } from '@/utils/text';
 
 interface Props {
   formula: FormulaEntry;
@@ -25,11 +26,11 @@ export function FormulaCard({ formula }: Props): ReactElement {
         ))}
       </View>
       <AppText variant="paragraph" color="secondaryText">
-        {formula.terms}
+        {bindUnits(formula.terms)}
       </AppText>
       <AppText variant="paragraph">
         <AppText variant="strong">Example. </AppText>
-        {formula.example}
+        {bindUnits(formula.example)}
       </AppText>
     </SurfaceCard>
   );

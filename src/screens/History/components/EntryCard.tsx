@@ -5,6 +5,7 @@ import { IconCircle } from '@/components/shared/IconCircle';
 import { ModuleIcon } from '@/components/shared/ModuleIcon';
 import { useCardStyle } from '@/components/shared/SurfaceCard';
 import { useAppStores, useSettings } from '@/hooks/useAppStores';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { summarizeEntry } from '@/services/history/summarizeEntry';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
@@ -30,6 +31,7 @@ export function EntryCard({ row, isSelected, onPress, onSelect, onDelete }: Prop
   const styles = useStyles();
   const cardStyle = useCardStyle();
   const { colors } = usePalette();
+  const { hasLargeText } = useScreenSize();
   const { locale } = useAppStores();
   const decimals = useSettings((state) => state.settings.decimals);
   const summary = useMemo(() => summarizeEntry(row, decimals, locale), [row, decimals, locale]);
@@ -70,7 +72,11 @@ export function EntryCard({ row, isSelected, onPress, onSelect, onDelete }: Prop
       {renderIcon()}
       <View style={layout.fill}>
         <View style={styles.titleRow}>
-          <AppText variant="label" color="secondaryText" style={styles.title}>
+          <AppText
+            variant="label"
+            color="secondaryText"
+            style={hasLargeText ? styles.fullWidthTitle : styles.title}
+          >
             {title}
           </AppText>
           <AppText variant="label" color="secondaryText">
@@ -99,6 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
   },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  // The time moves to its own line before the title gets narrower than this.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
 }));

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ReportRows } from '@/components/report/ReportRows';
+import { View } from 'react-native';
 import { ShareButton } from '@/components/share/ShareButton';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
@@ -8,15 +7,10 @@ import { type Progress, ProgressBar } from '@/components/shared/ProgressBar';
 import { ScreenFooter } from '@/components/shared/ScreenFooter';
 import { useDeleteEntries } from '@/hooks/useDeleteEntries';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useScreenSize } from '@/hooks/useScreenSize';
 import { calculateTotals } from '@/services/export/calculateTotals';
 import { layout } from '@/theme/layout';
-import { SPACING } from '@/theme/metrics';
 import type { SelectedEntries } from '../hooks/useEntrySelection';
-
-/** The totals scroll beyond these heights. Each cuts a row in half, which shows that they do. */
-const MAXIMUM_TOTALS_HEIGHT = 236;
-const MAXIMUM_TOTALS_HEIGHT_WHEN_SHORT = 108;
+import { SelectionTotals } from './SelectionTotals';
 
 interface Props {
   selectedEntries: SelectedEntries;
@@ -27,9 +21,6 @@ interface Props {
 export function SelectionFooter({ selectedEntries, progress, onDeleted }: Props): ReactElement {
   const formatter = useFormatter();
   const deleteEntries = useDeleteEntries();
-  const maxHeight = useScreenSize().isShort
-    ? MAXIMUM_TOTALS_HEIGHT_WHEN_SHORT
-    : MAXIMUM_TOTALS_HEIGHT;
   const entries = useMemo(
     () => [...selectedEntries.values()].filter((entry) => entry !== undefined),
     [selectedEntries],
@@ -53,9 +44,7 @@ export function SelectionFooter({ selectedEntries, progress, onDeleted }: Props)
     <ScreenFooter>
       {progress && <ProgressBar label="Selecting…" {...progress} />}
       {!progress && totals.length > 0 && (
-        <ScrollView persistentScrollbar style={{ maxHeight }} contentContainerStyle={styles.totals}>
-          <ReportRows rows={totals} />
-        </ScrollView>
+        <SelectionTotals totals={totals} unitSystem={formatter.unitSystem} />
       )}
       {!progress && remark !== undefined && (
         <AppText variant="label" color="secondaryText" style={layout.centeredText}>
@@ -76,7 +65,3 @@ export function SelectionFooter({ selectedEntries, progress, onDeleted }: Props)
     </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  totals: { padding: SPACING.xs },
-});

@@ -86,7 +86,7 @@ export function EntryDetail({ entry, isNoteFocused, onDelete }: Props): ReactEle
           <InputBox
             label="Note"
             placeholder="Job, location or lift"
-            suffix={`${note.length}/${MAXIMUM_NOTE_LENGTH}`}
+            labelNote={`${note.length}/${MAXIMUM_NOTE_LENGTH}`}
             value={note}
             onChangeText={editNote}
             onFocusChange={saveNote}

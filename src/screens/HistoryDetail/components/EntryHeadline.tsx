@@ -10,6 +10,7 @@ import { MAXIMUM_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import type { CalcEntry } from '@/types/storage';
 import { formatDay, formatTime } from '@/utils/dates';
 import type { Formatter } from '@/utils/formatter';
+import { bindUnits } from '@/utils/text';
 
 /** The screen's and the card's padding, the icon and its gap. */
 const WIDTH_AROUND_FIGURE = 112;
@@ -39,7 +40,7 @@ export function EntryHeadline({ entry, formatter }: Props): ReactElement {
           color="text"
           unitColor="secondaryText"
         />
-        {detail !== undefined && <AppText variant="strong">{detail}</AppText>}
+        {detail !== undefined && <AppText variant="strong">{bindUnits(detail)}</AppText>}
         <AppText variant="label" color="secondaryText">
           {`${savedText} · saved in ${entry.unitSystem}`}
         </AppText>

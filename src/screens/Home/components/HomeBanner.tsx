@@ -14,7 +14,7 @@ import { usePalette } from '@/theme/usePalette';
 const HILL_HEIGHT_RATIO = 0.34;
 
 export function HomeBanner(): ReactElement {
-  const { width, isNarrow } = useScreenSize();
+  const { width, isNarrow, isShort } = useScreenSize();
   const { colors } = usePalette();
   const backgroundColor = useArtworkColors().sky;
   return (
@@ -24,7 +24,7 @@ export function HomeBanner(): ReactElement {
       </View>
       <View style={[styles.roundedEdge, { backgroundColor: colors.background }]} />
       <FontScaleLimit>
-        <View style={[layout.column, styles.text]}>
+        <View style={[layout.column, styles.text, isShort && styles.textWithoutTagline]}>
           <View style={layout.row}>
             <AppText
               role="heading"
@@ -35,9 +35,11 @@ export function HomeBanner(): ReactElement {
             </AppText>
             <UnitChip />
           </View>
-          <AppText style={styles.indented}>
-            {'Road and earthwork quantities,\nright on the job site.'}
-          </AppText>
+          {!isShort && (
+            <AppText style={styles.indented}>
+              {'Road and earthwork quantities,\nright on the job site.'}
+            </AppText>
+          )}
         </View>
       </FontScaleLimit>
     </View>
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 11,
     borderTopRightRadius: 11,
   },
+  textWithoutTagline: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   indented: { paddingLeft: SPACING.xs },
 });

@@ -76,7 +76,12 @@ export function ModuleTile({ module, isFeatured, onPress }: Props): ReactElement
       aria-label={title}
       accessibilityHint={TAGLINES[module]}
       onPress={onPress}
-      style={[cardStyle, styles.tile, (isFeatured || isNarrow) && styles.fullWidth]}
+      style={[
+        cardStyle,
+        styles.tile,
+        (isFeatured || isNarrow) && styles.fullWidth,
+        isNarrow && styles.narrow,
+      ]}
     >
       {renderContent()}
     </Touchable>
@@ -86,9 +91,10 @@ export function ModuleTile({ module, isFeatured, onPress }: Props): ReactElement
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.xs },
   fullWidth: { flexBasis: '100%' },
+  narrow: { paddingVertical: 7 },
   spread: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   artwork: { flex: 1, maxWidth: 150, aspectRatio: 1.5, alignSelf: 'center' },
-  narrowArtwork: { width: 84, height: 52 },
+  narrowArtwork: { width: 70, height: 42 },
   featuredText: { justifyContent: 'space-between', gap: SPACING.md },
   featuredArtwork: { flex: 1, maxWidth: 280, aspectRatio: 1.77, alignSelf: 'center' },
 });

@@ -32,7 +32,7 @@ export function HistoryLimitCard(): ReactElement {
     <SurfaceCard>
       <SettingChoice
         label="History limit"
-        caption="At the limit, the oldest makes room."
+        caption="When full, the oldest calculation is deleted."
         segments={HISTORY_LIMITS.map((value) => ({ value, label: formatCount(value, locale) }))}
         selectedValue={historyLimit}
         onSelect={selectLimit}

@@ -31,7 +31,7 @@ export function SettingLink({ label, figure, hasDivider, onPress }: Props): Reac
         <AppText variant="strong" style={styles.label}>
           {label}
         </AppText>
-        {figure && <FigureText figure={figure} />}
+        {figure && <FigureText figure={figure} style={styles.figure} />}
       </View>
       <Icon name="chevron-right" color="secondaryText" />
     </Touchable>
@@ -43,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     minHeight: TOUCH_TARGET + 2,
     marginVertical: -SPACING.md / 2,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   texts: {
@@ -51,8 +51,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
   label: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
 }));

@@ -4,12 +4,15 @@ import {
   buildDraft,
   type DraftOptions,
   type FieldTexts,
+  getCalculation,
   getErrors,
   getReport,
   getResults,
   getRowTexts,
+  IMPERIAL_FORMATTER,
   typeTexts,
 } from '../../../../test/support/draftBuilder';
+import { getTrenchDrawings } from '../trench/drawing';
 import { getSoilSelection, OSHA_WALL_SLOPES } from '../trench/form';
 
 const PIPE = { pipeDiameter: '12', beddingDepth: '6' };
@@ -221,4 +224,19 @@ describe('safety text', () => {
   ])('the notice of US rules starts at 5 ft: depth %s', (depth, expectedNotices) => {
     expect(getReport(buildTrench({ depth })).notices).toMatchObject(expectedNotices);
   });
+});
+
+test('bedding out to the walls has its own backfill, so that the parts add up', () => {
+  // (7,200 − 450 − 39.27) ft³ / 27
+  const results = getResults(buildTrench({ ...PIPE, wallSlope: '1.5' }, SLOPED));
+  expect(results['Backfill if bedded to the walls']).toBe('248.55 yd³');
+});
+
+test.each([
+  [{ bottomWidth: '500', depth: '1' }, 'Depth exaggerated.'],
+  [{ bottomWidth: '1', depth: '500' }, 'Width exaggerated.'],
+  [{}, undefined],
+])('the drawing of %j has the caption %s', (texts, expectedCaption) => {
+  const [drawing] = getTrenchDrawings(getCalculation(buildTrench(texts)), IMPERIAL_FORMATTER);
+  expect(drawing.caption).toBe(expectedCaption);
 });

@@ -83,7 +83,7 @@ describe('fleet', () => {
     expect(getReport(buildHaul({ loadTime: '5' })).notices).toContainEqual({
       tone: 'warning',
       title: 'One loader cannot keep up',
-      message: 'At this load time it fills at most 144 yd³/h.',
+      message: 'At this load time it fills at most 144 yd³/h. These results need more than one.',
     });
   });
 

@@ -23,7 +23,7 @@ const DOWN: Point = [0, 1];
 /** The drawn length plus the drawn width. */
 const EDGE_TOTAL = 250;
 const LEFT_MARGIN = 22;
-const TOP_MARGIN = 20;
+const TOP_MARGIN = 26;
 
 interface MatOutline {
   startLeft: Point;
@@ -97,15 +97,22 @@ export function getAsphaltDrawings(
     createDimensionLine(widthStart, widthEnd),
     createDimensionLine(thicknessTop, movePoint(thicknessTop, DOWN, drawnThickness)),
     createLabel(lengthText, lengthLabelPoint, { maximumWidth: 96, rotation: -18 }),
-    createLabel(startWidthText, widthLabelPoint, { maximumWidth: 64, rotation: 18 }),
+    createLabel(startWidthText, widthLabelPoint, {
+      maximumWidth: 72,
+      rotation: startWidth === 0 ? 0 : 18,
+    }),
     createLabel(thicknessText, movePoint(thicknessTop, [8, drawnThickness / 2 + 4.5]), {
       anchor: 'start',
       maximumWidth: DRAWING_WIDTH - thicknessTop[0] - 8,
     }),
   ];
   if (isTaper) {
-    const position = movePoint(getMidpoint(endLeft, endRight), [4, -9]);
-    shapes.push(createLabel(endWidthText, position, { anchor: 'start', maximumWidth: 90 }));
+    const [lineStart, lineEnd] = [movePoint(endLeft, [6, -9]), movePoint(endRight, [6, -9])];
+    const position = movePoint(getMidpoint(lineStart, lineEnd), [6, -6]);
+    shapes.push(
+      createDimensionLine(lineStart, lineEnd),
+      createLabel(endWidthText, position, { anchor: 'start', maximumWidth: 80 }),
+    );
   }
 
   const widthText = isTaper ? `${startWidthText} to ${endWidthText}` : startWidthText;
@@ -116,7 +123,7 @@ export function getAsphaltDrawings(
       height: lowestY,
       shapes,
       description: `Asphalt mat ${lengthText} long, ${widthText} wide and ${thicknessText} thick`,
-      caption: areas.length > 1 ? `Area 1 of ${areas.length}` : undefined,
+      caption: areas.length > 1 ? `Drawing shows area 1 of ${areas.length}` : undefined,
     },
   ];
 }

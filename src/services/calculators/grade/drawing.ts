@@ -96,9 +96,10 @@ export function getGradeDrawings(
       const lineBottom = movePoint(heel, [highSide * 11, 0]);
       const position = movePoint(getMidpoint(lineTop, lineBottom), [highSide * 7, 4.5]);
       const anchor = isFalling ? 'end' : 'start';
+      const maximumWidth = isFalling ? position[0] : DRAWING_WIDTH - position[0];
       shapes.push(
         createDimensionLine(lineTop, lineBottom),
-        createLabel(riseText, position, { anchor, maximumWidth: RISE_LABEL_WIDTH }),
+        createLabel(riseText, position, { anchor, maximumWidth }),
       );
     }
   }

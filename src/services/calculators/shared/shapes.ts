@@ -4,12 +4,13 @@ import { fitFontSize } from '@/utils/textWidth';
 export const DRAWING_WIDTH = 326;
 export const LABEL_FONT_SIZE = 13;
 
+const MINIMUM_LABEL_FONT_SIZE = 9;
 const TICK_LENGTH = 5;
 
 type PathStyle = Omit<PathShape, 'kind' | 'data'>;
 
 interface LabelOptions {
-  /** The font shrinks until the text fits this width, so that labels never overlap. */
+  /** The font shrinks to fit this width. Text that would be illegible becomes an ellipsis. */
   maximumWidth: number;
   anchor?: LabelShape['anchor'];
   color?: DrawingColor;
@@ -85,5 +86,7 @@ export function createDimensionLine(
 export function createLabel(text: string, position: Point, options: LabelOptions): LabelShape {
   const { maximumWidth, anchor = 'middle', color = 'label', rotation = 0 } = options;
   const fontSize = fitFontSize(text, maximumWidth, LABEL_FONT_SIZE);
+  if (fontSize < MINIMUM_LABEL_FONT_SIZE)
+    return createLabel('…', position, { ...options, maximumWidth: Infinity });
   return { kind: 'label', text, position, anchor, color, rotation, fontSize };
 }

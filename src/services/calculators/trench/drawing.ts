@@ -21,9 +21,9 @@ const CENTER_X = DRAWING_WIDTH / 2;
 const GROUND_Y = 32;
 const MAXIMUM_DRAWN_WIDTH = 190;
 const MAXIMUM_DRAWN_DEPTH = 124;
+/** A thinner section is exaggerated to this size. */
+const MINIMUM_DRAWN_SIZE = 14;
 const MINIMUM_GROUND_HEIGHT = 40;
-/** The soil on each side that holds the wall and depth labels. */
-const SIDE_LABEL_WIDTH = 52;
 
 /** Maps (distance from the centre line, height above the bottom), in m, to the drawing. */
 type Projection = (offset: number, height: number) => Point;
@@ -74,7 +74,7 @@ function drawLayers(
     addLayer({ label: 'Stone cover', color: 'stoneCover' }, section, coverHeight);
   }
   if (isGreater(outputs.wallBeddingVolume, outputs.beddingVolume)) {
-    addLayer({ label: 'To the walls', color: 'beddingToWalls' }, section, beddingHeight);
+    addLayer({ label: 'Extra bedding', color: 'beddingToWalls' }, section, beddingHeight);
   }
   if (beddingHeight > 0) {
     const verticalSection: TrenchSection = { wall: 'sloped', bottomWidth, slope: 0 };
@@ -101,23 +101,24 @@ export function getTrenchDrawings(calculation: TrenchCalculation, formatter: For
   const depth = Math.max(inputs.depth, endDepth);
   const shallowDepth = Math.min(inputs.depth, endDepth);
   const scale = Math.min(MAXIMUM_DRAWN_WIDTH / outputs.topWidth, MAXIMUM_DRAWN_DEPTH / depth);
-  const bottomY = GROUND_Y + depth * scale;
+  const widthScale = Math.max(scale, MINIMUM_DRAWN_SIZE / outputs.topWidth);
+  const depthScale = Math.max(scale, MINIMUM_DRAWN_SIZE / depth);
+  const bottomY = GROUND_Y + depth * depthScale;
   const project: Projection = (offset, height) => [
-    CENTER_X + offset * scale,
-    bottomY - height * scale,
+    CENTER_X + offset * widthScale,
+    bottomY - height * depthScale,
   ];
-  const groundHeight = Math.max(depth * scale + 14, MINIMUM_GROUND_HEIGHT);
+  const groundHeight = Math.max(depth * depthScale + 14, MINIMUM_GROUND_HEIGHT);
   const drawWidthLine = (width: number, y: number): Shape =>
     createDimensionLine([project(-width / 2, 0)[0], y], [project(width / 2, 0)[0], y]);
 
-  const bottomText = formatInputText(bottomWidth, 'length', formatter);
-  const topText = isGreater(outputs.topWidth, bottomWidth)
-    ? formatResultText(outputs.topWidth, 'length', formatter)
-    : bottomText;
-  const depthText = formatInputText(depth, 'length', formatter);
+  const bottomText = formatResultText(bottomWidth, 'length', formatter);
+  const topText = formatResultText(outputs.topWidth, 'length', formatter);
+  const depthText = formatResultText(depth, 'length', formatter);
   const wallText = describeWalls(inputs, formatter);
   const sideLabelY = GROUND_Y + groundHeight / 2;
-  const sideLabel = { maximumWidth: SIDE_LABEL_WIDTH, color: 'labelOnSoil' } as const;
+  const soilWidth = project(-outputs.topWidth / 2, 0)[0];
+  const sideLabel = { maximumWidth: soilWidth - 12, color: 'labelOnSoil' } as const;
   const lowerLineY = GROUND_Y + groundHeight + 9;
   const depthLineX = DRAWING_WIDTH - 11;
   const layers = drawLayers(calculation, depth, scale, project);
@@ -127,20 +128,26 @@ export function getTrenchDrawings(calculation: TrenchCalculation, formatter: For
     ...layers.map(({ shape }) => shape),
     drawWidthLine(outputs.topWidth, GROUND_Y - 9),
     drawWidthLine(bottomWidth, lowerLineY),
-    createDimensionLine([depthLineX, GROUND_Y + 1], [depthLineX, bottomY], 'labelOnSoil'),
+    createDimensionLine([depthLineX, GROUND_Y + 3], [depthLineX, bottomY], 'labelOnSoil'),
     createLabel(topText, [CENTER_X, GROUND_Y - 18], { maximumWidth: DRAWING_WIDTH }),
     createLabel(bottomText, [CENTER_X, lowerLineY + 19], { maximumWidth: DRAWING_WIDTH }),
-    createLabel(wallText, [8, sideLabelY], { ...sideLabel, anchor: 'start' }),
-    createLabel(depthText, [depthLineX - 6, sideLabelY], { ...sideLabel, anchor: 'end' }),
+    createLabel(wallText, [7, sideLabelY], { ...sideLabel, anchor: 'start' }),
+    createLabel(depthText, [depthLineX - 8, sideLabelY], {
+      ...sideLabel,
+      maximumWidth: soilWidth - 22,
+      anchor: 'end',
+    }),
   ];
 
-  let caption: string | undefined;
+  const captions: string[] = [];
+  if (widthScale > scale) captions.push('Width exaggerated.');
+  if (depthScale > scale) captions.push('Depth exaggerated.');
   if (isGreater(depth, shallowDepth)) {
     const offset = calculateWidthAtHeight(getTrenchSection(inputs), shallowDepth) / 2;
     const line = [project(-offset, shallowDepth), project(offset, shallowDepth)];
     shapes.push(createLines([line], { stroke: 'soil', strokeWidth: 1.5, dashArray: '5 4' }));
-    const shallowText = formatInputText(shallowDepth, 'length', formatter);
-    caption = `The deep end. The dashed line is the ${shallowText} end.`;
+    const shallowText = formatResultText(shallowDepth, 'length', formatter);
+    captions.push(`Deep end shown. Dashed line: the ${shallowText} end.`);
   }
 
   return [
@@ -149,7 +156,7 @@ export function getTrenchDrawings(calculation: TrenchCalculation, formatter: For
       height: lowerLineY + 23,
       shapes,
       legend: layers.length > 1 ? layers.map(({ label, color }) => ({ label, color })) : [],
-      caption,
+      caption: captions.join(' ') || undefined,
       description: `Trench section ${depthText} deep, ${bottomText} wide at the bottom and ${topText} at the top. Walls: ${wallText}`,
     },
   ];

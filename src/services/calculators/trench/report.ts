@@ -1,7 +1,7 @@
 import type { Calculation } from '@/types/calculation';
 import type { Notice, ReportRow } from '@/types/report';
 import type { Formatter } from '@/utils/formatter';
-import { isGreater } from '@/utils/tolerance';
+import { isGreater, subtractWithTolerance } from '@/utils/tolerance';
 import { FOOT } from '@/utils/units';
 import {
   formatChoiceRows,
@@ -29,7 +29,8 @@ function defineStoneRows({ coverVolume, stoneVolume, stoneMass }: TrenchOutputs)
 }
 
 function getResultRows({ inputs, outputs }: TrenchCalculation, formatter: Formatter): ReportRow[] {
-  const { wallBeddingVolume, beddingVolume } = outputs;
+  const { wallBeddingVolume, beddingVolume, backfillVolume } = outputs;
+  const hasExtraBedding = isGreater(wallBeddingVolume, beddingVolume);
   const definitions: RowDefinition[] = [
     {
       label: 'Bank volume',
@@ -48,12 +49,19 @@ function getResultRows({ inputs, outputs }: TrenchCalculation, formatter: Format
     { label: 'Bedding volume', value: beddingVolume, quantity: 'volume' },
     {
       label: 'Bedding out to the walls',
-      value: isGreater(wallBeddingVolume, beddingVolume) ? wallBeddingVolume : undefined,
+      value: hasExtraBedding ? wallBeddingVolume : undefined,
       quantity: 'volume',
       caption: 'the difference comes out of backfill',
     },
     ...defineStoneRows(outputs),
-    { label: 'Backfill volume', value: outputs.backfillVolume, quantity: 'volume' },
+    { label: 'Backfill volume', value: backfillVolume, quantity: 'volume' },
+    {
+      label: 'Backfill if bedded to the walls',
+      value: hasExtraBedding
+        ? subtractWithTolerance(backfillVolume + beddingVolume, wallBeddingVolume)
+        : undefined,
+      quantity: 'volume',
+    },
     {
       label: 'Spoil to remove',
       value: outputs.looseVolume,
@@ -71,20 +79,24 @@ function getResultRows({ inputs, outputs }: TrenchCalculation, formatter: Format
   return formatRows(definitions, formatter);
 }
 
-function getNotices({ inputs }: TrenchCalculation): Notice[] {
-  const maximumDepth = Math.max(inputs.depth, inputs.endDepth ?? 0);
-  if (inputs.wallType === 'vertical' && isGreater(PROTECTIVE_SYSTEM_DEPTH, maximumDepth)) return [];
-  const message =
-    'US rules require a protective system from 5 ft deep, and an engineer’s design for sloping or benching beyond 20 ft.';
-  return [{ tone: 'info', message }];
+function getNotices({ inputs }: TrenchCalculation, { unitSystem }: Formatter): Notice[] {
+  const isShallow = isGreater(
+    PROTECTIVE_SYSTEM_DEPTH,
+    Math.max(inputs.depth, inputs.endDepth ?? 0),
+  );
+  if (isShallow && inputs.wallType === 'vertical') return [];
+  const [protectedDepth, engineeredDepth] =
+    unitSystem === 'imperial' ? ['5 ft', '20 ft'] : ['5 ft (1.5 m)', '20 ft (6.1 m)'];
+  const message = `US rules require a protective system from ${protectedDepth} deep, and an engineer’s design for sloping or benching beyond ${engineeredDepth}.`;
+  return [{ tone: isShallow ? 'info' : 'warning', message }];
 }
 
 function getSummary({ inputs }: TrenchCalculation, formatter: Formatter): string {
-  const sizeText = [inputs.length, inputs.bottomWidth, inputs.depth]
-    .map((value) => formatInputText(value, 'length', formatter))
-    .join(' × ');
-  if (inputs.endDepth === undefined) return sizeText;
-  return `${sizeText} to ${formatInputText(inputs.endDepth, 'length', formatter)}`;
+  const { length, bottomWidth, depth, endDepth, wallType } = inputs;
+  const formatLength = (value: number): string => formatInputText(value, 'length', formatter);
+  const sizeText = [length, bottomWidth, depth].map(formatLength).join(' × ');
+  const endText = endDepth === undefined ? '' : ` to ${formatLength(endDepth)}`;
+  return sizeText + endText + (wallType === 'vertical' ? '' : ` · ${wallType}`);
 }
 
 export const trenchReport: CalculatorReport<TrenchInputs, TrenchOutputs> = {

@@ -36,6 +36,7 @@ function getResultRows({ outputs }: TruckCalculation, formatter: Formatter): Rep
     },
     {
       label: 'Trucks needed',
+      caption: 'rounded up',
       figure: formatter.formatResult(outputs.trucksNeeded, 'trucks'),
       alternate: formatFractionalCount(outputs.unroundedTrucks, formatter),
     },
@@ -49,6 +50,7 @@ function getResultRows({ outputs }: TruckCalculation, formatter: Formatter): Rep
     { label: 'Loads', value: outputs.loadCount, quantity: 'loads', sectionId: QUANTITY_GROUP.id },
     {
       label: 'Shifts',
+      caption: 'rounded up',
       figure: shiftCount === undefined ? undefined : formatter.formatResult(shiftCount, 'shifts'),
       alternate: formatFractionalCount(outputs.unroundedShifts, formatter),
       sectionId: QUANTITY_GROUP.id,
@@ -94,7 +96,7 @@ function getNotices(calculation: TruckCalculation, formatter: Formatter): Notice
   const { loaderCeiling } = calculation.outputs;
   if (loaderCeiling !== undefined) {
     const ceilingText = formatResultText(loaderCeiling, 'productionRate', formatter);
-    const message = `At this load time it fills at most ${ceilingText}.`;
+    const message = `At this load time it fills at most ${ceilingText}. These results need more than one.`;
     notices.push({ tone: 'warning', title: 'One loader cannot keep up', message });
   }
   return notices;

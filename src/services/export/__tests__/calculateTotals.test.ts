@@ -76,3 +76,9 @@ test('keeps currencies apart', () => {
 test('totals nothing for trucks and grades', () => {
   expect(getTotals(SAMPLE_DRAFTS.truck, SAMPLE_DRAFTS.grade)).toEqual({});
 });
+
+test('a cost says how many entries have no price', () => {
+  const drafts = [buildPricedLane('85', 'USD'), SAMPLE_DRAFTS.asphalt, SAMPLE_DRAFTS.trench];
+  const totals = calculateTotals(drafts.map(getCalculation), IMPERIAL_FORMATTER);
+  expect(totals.at(-1).caption).toBe('1 with no price left out');
+});

@@ -5,6 +5,7 @@ import { GRADE_LABEL_NAMES } from '@/services/calculators/grade/form';
 import { setChoices } from '@/services/drafts/fieldDrafts';
 import { layout } from '@/theme/layout';
 import { useDraft, useSession } from '../../hooks/useSession';
+import { PickerLabel } from './PickerLabel';
 
 /** Attaches a label to the result. Tapping the selected label removes it. */
 export function GradeLabelPicker(): ReactElement {
@@ -17,17 +18,20 @@ export function GradeLabelPicker(): ReactElement {
   }
 
   return (
-    <ChipRow surface="background">
-      {Object.entries(GRADE_LABEL_NAMES).map(([value, label]) => (
-        <Chip
-          key={value}
-          role="checkbox"
-          label={label}
-          isChecked={value === selectedLabel}
-          onPress={() => toggleLabel(value)}
-          style={layout.grow}
-        />
-      ))}
-    </ChipRow>
+    <>
+      <PickerLabel text="Label this slope as" />
+      <ChipRow surface="background">
+        {Object.entries(GRADE_LABEL_NAMES).map(([value, label]) => (
+          <Chip
+            key={value}
+            role="checkbox"
+            label={label}
+            isChecked={value === selectedLabel}
+            onPress={() => toggleLabel(value)}
+            style={layout.grow}
+          />
+        ))}
+      </ChipRow>
+    </>
   );
 }

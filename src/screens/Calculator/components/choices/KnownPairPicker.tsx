@@ -1,16 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
 import { Chip } from '@/components/shared/Chip';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { getKnownKeys, KNOWN_FIELDS, selectKnownPair } from '@/services/calculators/grade/form';
 import { evaluateDraft } from '@/services/drafts/evaluateDraft';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
 import { useDraft, useSession } from '../../hooks/useSession';
+import { PickerLabel } from './PickerLabel';
 
 /** The last two chips tapped are the known pair. */
 export function KnownPairPicker(): ReactElement {
   const { getDraft, updateDraft, focusField } = useSession();
+  const { hasLargeText } = useScreenSize();
   const knownKeys = getKnownKeys(useDraft((draft) => draft.layout.choices));
   const [lastTappedKey, setLastTappedKey] = useState<string>();
 
@@ -25,9 +27,7 @@ export function KnownPairPicker(): ReactElement {
 
   return (
     <>
-      <AppText variant="chip" color="secondaryText" style={styles.prompt}>
-        Pick the two you know
-      </AppText>
+      <PickerLabel text="Pick the two you know" />
       <View style={[layout.wrappingRow, styles.chips]}>
         {KNOWN_FIELDS.map(({ key, label }) => (
           <Chip
@@ -37,7 +37,7 @@ export function KnownPairPicker(): ReactElement {
             label={label}
             isChecked={knownKeys.includes(key)}
             onPress={() => selectKey(key)}
-            style={styles.chip}
+            style={[styles.chip, hasLargeText && styles.halfWidth]}
           />
         ))}
       </View>
@@ -46,7 +46,7 @@ export function KnownPairPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  prompt: { marginBottom: -SPACING.xs },
+  halfWidth: { flexBasis: '40%' },
   chips: { gap: 6 },
   chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

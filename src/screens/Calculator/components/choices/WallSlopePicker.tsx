@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/shared/AppText';
 import { Chip } from '@/components/shared/Chip';
+import { ChipRow } from '@/components/shared/ChipRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatInputText } from '@/services/calculators/shared/rows';
 import { OSHA_WALL_SLOPES } from '@/services/calculators/trench/form';
 import { fillFields, getFieldValue } from '@/services/drafts/fieldDrafts';
 import { layout } from '@/theme/layout';
-import { SPACING } from '@/theme/metrics';
 import { useDraft, useSession } from '../../hooks/useSession';
+import { PickerLabel } from './PickerLabel';
 
 export function WallSlopePicker(): ReactElement {
   const { updateDraft } = useSession();
@@ -18,11 +17,9 @@ export function WallSlopePicker(): ReactElement {
     return OSHA_WALL_SLOPES.find(({ slope }) => slope === wallSlope)?.soilType;
   });
   return (
-    <View style={styles.picker}>
-      <AppText variant="label" color="secondaryText">
-        Wall slope by US OSHA soil type
-      </AppText>
-      <View style={layout.wrappingRow}>
+    <>
+      <PickerLabel text="Wall slope by US OSHA soil type" />
+      <ChipRow surface="card">
         {OSHA_WALL_SLOPES.map(({ soilType, slope }) => (
           <Chip
             key={soilType}
@@ -32,15 +29,10 @@ export function WallSlopePicker(): ReactElement {
             accessibleName={`Type ${soilType}, ${formatInputText(slope, 'slope', formatter)}`}
             isChecked={soilType === selectedType}
             onPress={() => updateDraft((draft) => fillFields(draft, { wallSlope: slope }))}
-            style={styles.chip}
+            style={layout.grow}
           />
         ))}
-      </View>
-    </View>
+      </ChipRow>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { gap: 6 },
-  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-});
