@@ -7,6 +7,7 @@ const SHORT_HEIGHT_LIMIT = 620;
 
 interface ScreenSize {
   width: number;
+  height: number;
   fontScale: number;
   /** True when two columns do not fit: a narrow phone, or large text. */
   isNarrow: boolean;
@@ -19,6 +20,7 @@ export function useScreenSize(): ScreenSize {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     width,
+    height,
     fontScale,
     isNarrow: width < NARROW_WIDTH_LIMIT || width / fontScale < TWO_COLUMN_MINIMUM_WIDTH,
     hasLargeText: fontScale > LARGE_FONT_SCALE,

@@ -12,9 +12,13 @@ import { SPACING } from '@/theme/metrics';
 import { HomeBanner } from './components/HomeBanner';
 import { ModuleTile } from './components/ModuleTile';
 
+/** On a shorter screen the grid's last row is hidden, so the tiles form a list. */
+const MINIMUM_GRID_HEIGHT = 700;
+
 export function HomeScreen(): ReactElement {
   const { openScreen } = useScreenNavigation();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, height } = useScreenSize();
+  const isList = isNarrow || height < MINIMUM_GRID_HEIGHT;
   const statusBarStyle = {
     height: useSafeAreaInsets().top,
     backgroundColor: useArtworkColors().sky,
@@ -24,12 +28,13 @@ export function HomeScreen(): ReactElement {
       <View style={statusBarStyle} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <HomeBanner />
-        <View style={[layout.column, styles.tiles, isNarrow && styles.narrowTiles]}>
+        <View style={[layout.column, styles.tiles, isList && styles.list]}>
           {MODULE_IDS.map((module, index) => (
             <ModuleTile
               key={module}
               module={module}
               isFeatured={index === 0}
+              isRow={isList}
               onPress={() => openScreen('Calculator', { module })}
             />
           ))}
@@ -56,7 +61,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: SPACING.md },
-  narrowTiles: { gap: SPACING.sm },
+  list: { gap: SPACING.sm },
   tiles: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -5,7 +5,6 @@ import { AppText } from '@/components/shared/AppText';
 import { ModuleIcon } from '@/components/shared/ModuleIcon';
 import { useCardStyle } from '@/components/shared/SurfaceCard';
 import { Touchable } from '@/components/shared/Touchable';
-import { useScreenSize } from '@/hooks/useScreenSize';
 import { CALCULATORS } from '@/services/calculators';
 import { layout } from '@/theme/layout';
 import { SPACING } from '@/theme/metrics';
@@ -23,15 +22,16 @@ interface Props {
   module: ModuleId;
   /** A featured tile spans both columns. */
   isFeatured: boolean;
+  /** Draws the tile as one row of a list. */
+  isRow: boolean;
   onPress: () => void;
 }
 
-export function ModuleTile({ module, isFeatured, onPress }: Props): ReactElement {
+export function ModuleTile({ module, isFeatured, isRow, onPress }: Props): ReactElement {
   const cardStyle = useCardStyle();
-  const { isNarrow } = useScreenSize();
   const { title } = CALCULATORS[module];
   const caption = (
-    <View style={isNarrow && layout.fill}>
+    <View style={isRow && layout.fill}>
       <AppText variant="heading">{title}</AppText>
       <AppText variant="label" color="secondaryText">
         {TAGLINES[module]}
@@ -40,11 +40,11 @@ export function ModuleTile({ module, isFeatured, onPress }: Props): ReactElement
   );
 
   function renderContent(): ReactElement {
-    if (isNarrow) {
+    if (isRow) {
       return (
         <View style={[layout.row, layout.fill]}>
           {caption}
-          <ModuleArtwork module={module} style={styles.narrowArtwork} />
+          <ModuleArtwork module={module} style={styles.rowArtwork} />
         </View>
       );
     }
@@ -79,8 +79,8 @@ export function ModuleTile({ module, isFeatured, onPress }: Props): ReactElement
       style={[
         cardStyle,
         styles.tile,
-        (isFeatured || isNarrow) && styles.fullWidth,
-        isNarrow && styles.narrow,
+        (isFeatured || isRow) && styles.fullWidth,
+        isRow && styles.row,
       ]}
     >
       {renderContent()}
@@ -91,10 +91,10 @@ export function ModuleTile({ module, isFeatured, onPress }: Props): ReactElement
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.xs },
   fullWidth: { flexBasis: '100%' },
-  narrow: { paddingVertical: 7 },
+  row: { paddingVertical: 7 },
   spread: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   artwork: { flex: 1, maxWidth: 150, aspectRatio: 1.5, alignSelf: 'center' },
-  narrowArtwork: { width: 70, height: 42 },
+  rowArtwork: { width: 70, height: 42 },
   featuredText: { justifyContent: 'space-between', gap: SPACING.md },
   featuredArtwork: { flex: 1, maxWidth: 280, aspectRatio: 1.77, alignSelf: 'center' },
 });
