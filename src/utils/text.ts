@@ -24,10 +24,9 @@ export function bindUnits(sentence: string): string {
   return sentence.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
 }
 
-const UNBREAKABLE_NUMBER_LENGTH = 15;
+const LONG_NUMBER = /\d(?:\D?\d){12,}/g;
 
 /** Lets a number that is too long for one line break after a separator, not inside a group. */
-export function allowGroupBreaks(numberText: string): string {
-  if (numberText.length <= UNBREAKABLE_NUMBER_LENGTH) return numberText;
-  return numberText.replace(/\D(?=\d{3})/g, '$&\u200b');
+export function allowGroupBreaks(text: string): string {
+  return text.replace(LONG_NUMBER, (number) => number.replace(/\D(?=\d{3})/g, '$&\u200b'));
 }

@@ -11,7 +11,7 @@ import { SCREEN_SCENES } from './screenScenes.mjs';
 const OUTPUT_DIRECTORY = 'dev/output/screenshots';
 const WORKER_COUNT = 4;
 /** Longer than the pause after which a hint appears. */
-const SETTLE_TIME_MS = 950;
+const SETTLE_TIME_MS = 1100;
 
 const SCREEN_SIZES = {
   small: { width: 320, height: 568, keypadHeight: 216 },
@@ -46,7 +46,10 @@ async function captureScene(browser, origin, device, [sceneName, scene]) {
   await app.launch(`${scene.query ?? ''}&fontScale=${fontScale}`);
   await scene.act(app);
   await page.waitForTimeout(SETTLE_TIME_MS);
-  if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
+  if (fontScale !== 1) {
+    await page.evaluate(scaleText, fontScale);
+    await page.waitForTimeout(SETTLE_TIME_MS);
+  }
 
   if (scene.hasKeypad) {
     // A phone scrolls the focused field into view; see ScreenScrollView.

@@ -10,6 +10,8 @@ import { FigureText } from './FigureText';
 
 /** The screen width that one character of a row takes on average, padding included. */
 const WIDTH_PER_CHARACTER = 10.5;
+/** A shorter label still takes its flex basis. */
+const MINIMUM_LABEL_LENGTH = 11;
 
 interface Props {
   row: ReportRow;
@@ -22,7 +24,8 @@ export function ReportRowView({ row, hasDivider }: Props): ReactElement {
   const styles = useStyles();
   const { width, fontScale, hasLargeText } = useScreenSize();
   const alternateText = alternate ? joinFigure(alternate) : '';
-  const characterCount = label.length + alternateText.length + joinFigure(figure).length;
+  const labelLength = Math.max(label.length, MINIMUM_LABEL_LENGTH);
+  const characterCount = labelLength + alternateText.length + joinFigure(figure).length;
   const isStacked = characterCount * WIDTH_PER_CHARACTER * fontScale > width;
 
   return (
@@ -40,7 +43,7 @@ export function ReportRowView({ row, hasDivider }: Props): ReactElement {
         {alternate && !isStacked && <View style={styles.dot} />}
         {alternate && (
           <AppText variant="label" color="secondaryText" style={styles.value}>
-            {joinFigure({ ...alternate, text: allowGroupBreaks(alternate.text) })}
+            {allowGroupBreaks(alternateText)}
           </AppText>
         )}
       </View>

@@ -10,7 +10,7 @@ import { describeBlockers } from '@/services/drafts/describeDraft';
 import { evaluateDraft } from '@/services/drafts/evaluateDraft';
 import { getHeadline } from '@/services/reports/buildReport';
 import { SPACING } from '@/theme/metrics';
-import { bindUnits, joinFigure } from '@/utils/text';
+import { allowGroupBreaks, joinFigure } from '@/utils/text';
 import { useDraft, useFocus } from '../hooks/useSession';
 
 /** Leaves room for the detail line within the height of the buttons. */
@@ -78,7 +78,7 @@ export function MainResult({ isCompact, availableWidth }: Props): ReactElement {
       )}
       {hasCompactDetail && (
         <AppText variant="label" color="footerLabel" style={styles.compactDetail}>
-          {bindUnits(detail)}
+          {allowGroupBreaks(detail)}
         </AppText>
       )}
     </View>
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
   // The same with a result and without one, so that the footer does not jump.
   fullHeight: { minHeight: 45 },
   prompt: { justifyContent: 'center' },
