@@ -37,7 +37,7 @@ module.exports = defineConfig([
   },
   forbidImports(['index.ts'], ['db', 'repositories']),
   forbidImports(['App.tsx', 'src/**'], DEVICE_LAYERS),
-  forbidImports(['src/{components,hooks}/**'], [...DEVICE_LAYERS, 'screens']),
+  forbidImports(['src/{components,hooks}/**'], [...DEVICE_LAYERS, 'navigation', 'screens']),
   forbidImports(['src/store/**'], [...DEVICE_LAYERS, ...UI_LAYERS]),
   forbidImports(['src/theme/**'], [...DEVICE_LAYERS, 'services', 'store', ...UI_LAYERS]),
   forbidImports(['src/platform/**'], ['db', 'store', ...UI_LAYERS]),

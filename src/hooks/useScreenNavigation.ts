@@ -2,7 +2,7 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
-import type { RouteParams } from '@/navigation/routes';
+import type { RouteParams } from '@/types/routes';
 
 interface ScreenNavigation {
   /** Pushes the screen, or returns to it when it is already in the stack. */

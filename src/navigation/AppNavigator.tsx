@@ -9,7 +9,7 @@ import { HistoryDetailScreen } from '@/screens/HistoryDetail/HistoryDetailScreen
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { usePalette } from '@/theme/usePalette';
-import type { RouteParams } from './routes';
+import type { RouteParams } from '@/types/routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -4,7 +4,7 @@ import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { ScreenScrollView } from '@/components/shared/ScreenScrollView';
 import { UnitChip } from '@/components/shared/UnitChip';
 import { useAppStores } from '@/hooks/useAppStores';
-import type { RouteParams } from '@/navigation/routes';
+import type { RouteParams } from '@/types/routes';
 import { CALCULATORS } from '@/services/calculators';
 import { findOpeningFieldKey } from '@/services/drafts/findOpeningFieldKey';
 import { CalculatorSessionContext, createCalculatorSession } from './calculatorSession';

@@ -5,7 +5,7 @@ import { Chip } from '@/components/shared/Chip';
 import { ChipRow } from '@/components/shared/ChipRow';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { ScreenScrollView } from '@/components/shared/ScreenScrollView';
-import type { RouteParams } from '@/navigation/routes';
+import type { RouteParams } from '@/types/routes';
 import { CALCULATORS, MODULE_IDS } from '@/services/calculators';
 import { FORMULAS } from '@/services/reference';
 import { layout } from '@/theme/layout';

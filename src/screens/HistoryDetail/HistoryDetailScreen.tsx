@@ -4,7 +4,7 @@ import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { StatePanel } from '@/components/shared/StatePanel';
 import { useDeleteEntries } from '@/hooks/useDeleteEntries';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import type { RouteParams } from '@/navigation/routes';
+import type { RouteParams } from '@/types/routes';
 import { parseEntry } from '@/services/history/parseEntry';
 import type { EntryRow } from '@/types/storage';
 import { EntryDetail } from './components/EntryDetail';

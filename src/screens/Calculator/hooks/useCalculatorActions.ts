@@ -5,7 +5,7 @@ import { SAVE_FAILED_MESSAGE, showErrorToast, showToast } from '@/components/sha
 import { useAppStores } from '@/hooks/useAppStores';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { RouteParams } from '@/navigation/routes';
+import type { RouteParams } from '@/types/routes';
 import { evaluateDraft } from '@/services/drafts/evaluateDraft';
 import { findOpeningFieldKey } from '@/services/drafts/findOpeningFieldKey';
 import { buildReport } from '@/services/reports/buildReport';

@@ -1,4 +1,4 @@
-import type { ModuleId } from '@/types/calculation';
+import type { ModuleId } from './calculation';
 
 export type RouteParams = {
   Home: undefined;
